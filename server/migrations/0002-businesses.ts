@@ -1,0 +1,127 @@
+import { sql, type Kysely } from 'kysely';
+
+export async function up(db: Kysely<unknown>): Promise<void> {
+  await sql`
+    -- Folds case and diacritics, so that "ISIK" and "Işık" compare equal.
+    create function normalize_search_text(value text) returns text
+      language sql immutable parallel safe
+      return lower(translate(
+        regexp_replace(normalize(value, NFD), '[\\u0300-\\u036f]', '', 'g'),
+        'ı', 'i'
+      ));
+
+    create table businesses (
+      id uuid primary key default gen_random_uuid(),
+      owner_id uuid references users on delete set null,
+      type text not null check (type in ('barber', 'pitch')),
+      name text collate "tr-x-icu" not null,
+      phone text not null,
+      address text not null,
+      district text not null,
+      lat double precision not null,
+      lng double precision not null,
+      slot_step_min integer not null check (slot_step_min in (15, 30, 60)),
+      cancel_cutoff_min integer not null default 120,
+      photo_id uuid,
+      search_text text not null
+        generated always as (normalize_search_text(name || ' ' || district)) stored,
+      created_at timestamptz not null,
+      archived_at timestamptz,
+      check (owner_id is not null or archived_at is not null)
+    );
+    create index on businesses (owner_id);
+    create index on businesses (name, id);
+
+    create table business_photos (
+      id uuid primary key default gen_random_uuid(),
+      business_id uuid not null unique references businesses,
+      image bytea not null
+    );
+
+    -- user_id is null while an invitation waits for the phone's first sign-in.
+    create table members (
+      id uuid primary key default gen_random_uuid(),
+      business_id uuid not null references businesses,
+      phone text not null,
+      user_id uuid references users on delete cascade,
+      permissions text[] not null,
+      created_at timestamptz not null,
+      unique (business_id, phone)
+    );
+    create index on members (user_id, business_id);
+    create index on members (phone) where user_id is null;
+
+    create table favorites (
+      user_id uuid not null references users on delete cascade,
+      business_id uuid not null references businesses,
+      primary key (user_id, business_id)
+    );
+
+    create table resources (
+      id uuid primary key default gen_random_uuid(),
+      business_id uuid not null references businesses,
+      name text not null,
+      kind text not null check (kind in ('staff', 'pitch')),
+      sort_order integer not null,
+      archived_at timestamptz
+    );
+    create index on resources (business_id);
+
+    create table services (
+      id uuid primary key default gen_random_uuid(),
+      business_id uuid not null references businesses,
+      name text not null,
+      duration_min integer not null check (duration_min > 0),
+      price_kurus integer not null check (price_kurus >= 0),
+      resource_ids uuid[] not null,
+      sort_order integer not null,
+      archived_at timestamptz
+    );
+    create index on services (business_id);
+
+    create table price_rules (
+      id uuid primary key default gen_random_uuid(),
+      business_id uuid not null references businesses,
+      service_id uuid not null references services,
+      weekdays integer[] not null,
+      start_time text not null,
+      end_time text not null,
+      price_kurus integer not null check (price_kurus >= 0)
+    );
+    create index on price_rules (business_id);
+    create index on price_rules (service_id);
+
+    -- Hours and resource state are versioned by date, so that a change leaves
+    -- the occupancy of past periods as it was.
+    create table hours_versions (
+      business_id uuid not null references businesses,
+      effective_date date not null,
+      weekly_hours jsonb not null,
+      primary key (business_id, effective_date)
+    );
+
+    -- weekly_hours is null when the resource follows the business's hours.
+    create table resource_versions (
+      resource_id uuid not null references resources,
+      effective_date date not null,
+      active boolean not null,
+      weekly_hours jsonb,
+      breaks jsonb not null default '[]',
+      primary key (resource_id, effective_date)
+    );
+
+    -- A holiday has start_date and end_date and closes those business dates whole.
+    create table closures (
+      id uuid primary key default gen_random_uuid(),
+      business_id uuid not null references businesses,
+      resource_id uuid references resources,
+      start_at timestamptz not null,
+      end_at timestamptz not null,
+      start_date date,
+      end_date date,
+      reason text not null,
+      check (start_at < end_at)
+    );
+    create index on closures (business_id, end_at);
+  `.execute(db);
+}

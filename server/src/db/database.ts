@@ -1,0 +1,40 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { AccountTables } from './tables/accounts.ts';
+import type { BookingTables } from './tables/bookings.ts';
+import type { BusinessTables } from './tables/businesses.ts';
+import type { NoticeTables } from './tables/notices.ts';
+
+export type Tables = AccountTables &
+  BusinessTables &
+  BookingTables &
+  NoticeTables;
+
+/** A connection pool or an open transaction. */
+export type Database = Kysely<Tables>;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.DATE, String);
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without these listeners, a dropped connection terminates the process.
+  pool.on('error', (err) => logger.warn({ err }, 'Idle connection failed'));
+  pool.on('connect', (client) => {
+    client.on('error', (err) => logger.warn({ err }, 'Connection failed'));
+  });
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
