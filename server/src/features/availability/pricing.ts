@@ -1,0 +1,65 @@
+import {
+  DAY_MIN,
+  getMinuteOfWeek,
+  getSpanMin,
+  parseTimeOfDay,
+} from '../../utils/local-time.ts';
+import type { PriceRule, ScheduleService } from './schedule.ts';
+
+const WEEK_MIN = 7 * DAY_MIN;
+
+type RulePeriod = Pick<PriceRule, 'weekdays' | 'startTime' | 'endTime'>;
+
+export interface PricedService {
+  id: string;
+  name: string;
+  durationMin: number;
+  priceKurus: number;
+}
+
+/** Prices each service by the rule in force at the booking's start, or by its base price. */
+export function priceServices(
+  services: ScheduleService[],
+  startMs: number,
+): PricedService[] {
+  return services.map(({ id, name, durationMin, priceKurus, priceRules }) => {
+    const rule = priceRules.find((period) =>
+      coversMinute(period, getMinuteOfWeek(startMs)),
+    );
+    return {
+      id,
+      name,
+      durationMin,
+      priceKurus: rule?.priceKurus ?? priceKurus,
+    };
+  });
+}
+
+export function sumPriceKurus(services: PricedService[]): number {
+  return services.reduce((total, { priceKurus }) => total + priceKurus, 0);
+}
+
+export function sumDurationMin(services: { durationMin: number }[]): number {
+  return services.reduce((total, { durationMin }) => total + durationMin, 0);
+}
+
+export function priceRulesOverlap(
+  left: RulePeriod,
+  right: RulePeriod,
+): boolean {
+  return (
+    listStartMinutes(left).some((minute) => coversMinute(right, minute)) ||
+    listStartMinutes(right).some((minute) => coversMinute(left, minute))
+  );
+}
+
+function listStartMinutes({ weekdays, startTime }: RulePeriod): number[] {
+  return weekdays.map((day) => day * DAY_MIN + parseTimeOfDay(startTime));
+}
+
+function coversMinute(period: RulePeriod, minuteOfWeek: number): boolean {
+  const spanMin = getSpanMin(period.startTime, period.endTime);
+  return listStartMinutes(period).some(
+    (startMin) => (minuteOfWeek - startMin + WEEK_MIN) % WEEK_MIN < spanMin,
+  );
+}

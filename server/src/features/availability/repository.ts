@@ -1,0 +1,105 @@
+import { sql } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import { createNotFoundError } from '../../http/errors.ts';
+import { DAY_MS, getDayStartMs, MINUTE_MS } from '../../utils/local-time.ts';
+import type { Occupancy, Schedule } from './schedule.ts';
+import { MAX_BOOKING_DURATION_MIN } from './selection.ts';
+
+/** The schedules of the given businesses, in no particular order; archived businesses are omitted. */
+export async function findSchedules(
+  db: Database,
+  businessIds: string[],
+): Promise<Schedule[]> {
+  const { rows } = await sql<Schedule>`
+    select b.id as business_id, b.name as business_name, b.type, b.slot_step_min, b.cancel_cutoff_min,
+      (
+        select coalesce(json_agg(json_build_object(
+          'effectiveDate', h.effective_date, 'weeklyHours', h.weekly_hours
+        ) order by h.effective_date), '[]')
+        from hours_versions h where h.business_id = b.id
+      ) as hours_versions,
+      (
+        select coalesce(json_agg(json_build_object(
+          'id', r.id, 'name', r.name, 'kind', r.kind, 'isArchived', r.archived_at is not null,
+          'versions', (
+            select json_agg(json_build_object(
+              'effectiveDate', v.effective_date, 'active', v.active,
+              'weeklyHours', v.weekly_hours, 'breaks', v.breaks
+            ) order by v.effective_date)
+            from resource_versions v where v.resource_id = r.id
+          )
+        ) order by r.sort_order), '[]')
+        from resources r where r.business_id = b.id
+      ) as resources,
+      (
+        select coalesce(json_agg(json_build_object(
+          'id', s.id, 'name', s.name, 'durationMin', s.duration_min,
+          'priceKurus', s.price_kurus, 'resourceIds', s.resource_ids,
+          'priceRules', (
+            select coalesce(json_agg(json_build_object(
+              'id', p.id, 'weekdays', p.weekdays, 'startTime', p.start_time,
+              'endTime', p.end_time, 'priceKurus', p.price_kurus
+            ) order by p.start_time, p.weekdays), '[]')
+            from price_rules p where p.service_id = s.id
+          )
+        ) order by s.sort_order), '[]')
+        from services s where s.business_id = b.id and s.archived_at is null
+      ) as services
+    from businesses b
+    where b.id = any(${businessIds}::uuid[]) and b.archived_at is null
+  `.execute(db);
+  return rows;
+}
+
+export async function getSchedule(
+  db: Database,
+  businessId: string,
+): Promise<Schedule> {
+  const [schedule] = await findSchedules(db, [businessId]);
+  if (!schedule) throw createNotFoundError('businessId', businessId);
+  return schedule;
+}
+
+export interface OccupancyFilter {
+  businessId: string;
+  /** Inclusive business dates. */
+  from: string;
+  to: string;
+  /** A booking that is being moved does not block itself. */
+  excludedBookingId?: string;
+}
+
+export async function getOccupancy(
+  db: Database,
+  { businessId, from, to, excludedBookingId }: OccupancyFilter,
+): Promise<Occupancy> {
+  const start = new Date(getDayStartMs(from));
+  // The opening of the last date can run until the end of the next day.
+  const end = new Date(getDayStartMs(to) + 2 * DAY_MS);
+  const earliestBookingStart = new Date(
+    start.getTime() - MAX_BOOKING_DURATION_MIN * MINUTE_MS,
+  );
+  const { rows } = await sql<Occupancy>`
+    select
+      (
+        select coalesce(json_agg(json_build_object(
+          'resourceId', resource_id, 'startDate', start_date, 'endDate', end_date,
+          'start', date_part('epoch', start_at) * 1000, 'end', date_part('epoch', end_at) * 1000
+        )), '[]')
+        from closures
+        where business_id = ${businessId} and end_at > ${start} and start_at < ${end}
+      ) as closures,
+      (
+        select coalesce(json_agg(json_build_object(
+          'resourceId', resource_id,
+          'start', date_part('epoch', start_at) * 1000, 'end', date_part('epoch', end_at) * 1000
+        )), '[]')
+        from bookings
+        where business_id = ${businessId}
+          and start_at > ${earliestBookingStart} and start_at < ${end}
+          and status in ('confirmed', 'completed')
+          and id is distinct from ${excludedBookingId ?? null}
+      ) as bookings
+  `.execute(db);
+  return rows[0] as Occupancy;
+}

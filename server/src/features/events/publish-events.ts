@@ -1,0 +1,22 @@
+import { sql } from 'kysely';
+import type { Database } from '../../db/database.ts';
+
+export const EVENT_CHANNEL = 'change_events';
+
+/** Names what changed and carries no personal data. */
+export interface ChangeEvent {
+  topic: 'business' | 'user';
+  id: string;
+}
+
+/** Inside a transaction, PostgreSQL delivers the events only on commit. */
+export async function publishEvents(
+  db: Database,
+  events: ChangeEvent[],
+): Promise<void> {
+  const payloads = events.map((event) => JSON.stringify(event));
+  await sql`
+    select pg_notify(${EVENT_CHANNEL}, payload)
+    from unnest(${payloads}::text[]) as payload
+  `.execute(db);
+}

@@ -1,0 +1,84 @@
+import dayjs from 'dayjs';
+import timezone from 'dayjs/plugin/timezone.js';
+import utc from 'dayjs/plugin/utc.js';
+
+dayjs.extend(utc);
+dayjs.extend(timezone);
+
+export const BUSINESS_TIME_ZONE = 'Europe/Istanbul';
+export const MINUTE_MS = 60_000;
+export const DAY_MIN = 1440;
+export const DAY_MS = DAY_MIN * MINUTE_MS;
+
+// The timezone plugin builds an Intl formatter on each call, which would
+// dominate slot generation.
+const utcOffsetMinByEpochDay = new Map<number, number>();
+
+export function getUtcOffsetMin(instantMs: number): number {
+  const epochDay = Math.floor(instantMs / DAY_MS);
+  let offsetMin = utcOffsetMinByEpochDay.get(epochDay);
+  if (offsetMin === undefined) {
+    offsetMin = dayjs(epochDay * DAY_MS)
+      .tz(BUSINESS_TIME_ZONE)
+      .utcOffset();
+    utcOffsetMinByEpochDay.set(epochDay, offsetMin);
+  }
+  return offsetMin;
+}
+
+/** The instant of local midnight at the start of `date` (YYYY-MM-DD). */
+export function getDayStartMs(date: string): number {
+  const utcMidnightMs = Date.parse(date);
+  return utcMidnightMs - getUtcOffsetMin(utcMidnightMs) * MINUTE_MS;
+}
+
+/** The local calendar date (YYYY-MM-DD) of an instant. */
+export function getLocalDate(instantMs: number): string {
+  return formatUtcDate(instantMs + getUtcOffsetMin(instantMs) * MINUTE_MS);
+}
+
+/** Minutes since local Sunday 00:00. */
+export function getMinuteOfWeek(instantMs: number): number {
+  const local = new Date(instantMs + getUtcOffsetMin(instantMs) * MINUTE_MS);
+  return (
+    local.getUTCDay() * DAY_MIN +
+    local.getUTCHours() * 60 +
+    local.getUTCMinutes()
+  );
+}
+
+/** 0 is Sunday. */
+export function getWeekday(date: string): number {
+  return new Date(date).getUTCDay();
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
+}
+
+/** The number of dates from `from` to `to`, both inclusive. */
+export function countDates(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
+}
+
+/** The dates from `from` to `to`, both inclusive. */
+export function listDates(from: string, to: string): string[] {
+  return Array.from({ length: countDates(from, to) }, (_, index) =>
+    addDays(from, index),
+  );
+}
+
+/** Converts HH:mm to minutes since midnight. */
+export function parseTimeOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+/** An `endTime` at or before `startTime` is on the next day. */
+export function getSpanMin(startTime: string, endTime: string): number {
+  const spanMin = parseTimeOfDay(endTime) - parseTimeOfDay(startTime);
+  return spanMin > 0 ? spanMin : spanMin + DAY_MIN;
+}
+
+function formatUtcDate(instantMs: number): string {
+  return new Date(instantMs).toISOString().slice(0, 10);
+}
