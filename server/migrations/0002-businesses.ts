@@ -39,10 +39,12 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
 
     -- user_id is null while an invitation waits for the phone's first sign-in.
+    -- name is the owner's label for the member, never the name of the account.
     create table members (
       id uuid primary key default gen_random_uuid(),
       business_id uuid not null references businesses,
       phone text not null,
+      name text not null default '',
       user_id uuid references users on delete cascade,
       permissions text[] not null,
       created_at timestamptz not null,

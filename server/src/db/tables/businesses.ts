@@ -31,6 +31,7 @@ export interface BusinessTables {
     id: Generated<string>;
     businessId: string;
     phone: string;
+    name: Generated<string>;
     userId: string | null;
     permissions: Permission[];
     createdAt: Date;
