@@ -39,8 +39,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       ended_at timestamptz
     );
     create index on booking_series (business_id);
+    create index on booking_series (customer_id);
 
     -- services is a snapshot of names, durations and prices.
+    -- request_hash identifies the request body that idempotency_key was first sent with.
     -- reminder_due_at is null once the reminder is sent, or when none is due.
     create table bookings (
       id uuid primary key default gen_random_uuid(),
@@ -58,6 +60,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
         check (status in ('confirmed', 'cancelled', 'completed', 'noshow')),
       source text not null check (source in ('app', 'manual')),
       idempotency_key text,
+      request_hash text,
       reminder_due_at timestamptz,
       created_by uuid references users on delete set null,
       cancelled_by uuid references users on delete set null,
@@ -70,7 +73,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on bookings (business_id, start_at);
     create index on bookings (user_id, start_at) where user_id is not null;
     create index on bookings (customer_id, start_at);
-    create index on bookings (series_id) where series_id is not null;
+    create index on bookings (series_id, start_at) where series_id is not null;
     create index on bookings (reminder_due_at) where reminder_due_at is not null;
     create index on bookings (end_at) where status = 'confirmed';
     create index on bookings (cancelled_by) where cancelled_by is not null;

@@ -14,17 +14,24 @@ export function withBusinessLock<Result>(
   write: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (transaction) => {
-    const business = await transaction
-      .selectFrom('businesses')
-      .select('id')
-      .where('id', '=', businessId)
-      .where('archivedAt', 'is', null)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
-    if (!business) throw createNotFoundError('businessId', businessId);
-
+    await lockBusiness(transaction, businessId);
     const result = await write(transaction);
     await publishEvents(transaction, [{ topic: 'business', id: businessId }]);
     return result;
   });
+}
+
+/** Takes the lock alone, for a write that depends on availability but does not change it. */
+export async function lockBusiness(
+  transaction: Database,
+  businessId: string,
+): Promise<void> {
+  const business = await transaction
+    .selectFrom('businesses')
+    .select('id')
+    .where('id', '=', businessId)
+    .where('archivedAt', 'is', null)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!business) throw createNotFoundError('businessId', businessId);
 }

@@ -4,6 +4,17 @@ export interface TimeRange {
   end: number;
 }
 
+export function toTimeRange(row: { startAt: Date; endAt: Date }): TimeRange {
+  return { start: row.startAt.getTime(), end: row.endAt.getTime() };
+}
+
+export function toIsoRange(range: TimeRange): { start: string; end: string } {
+  return {
+    start: new Date(range.start).toISOString(),
+    end: new Date(range.end).toISOString(),
+  };
+}
+
 export function rangesOverlap(left: TimeRange, right: TimeRange): boolean {
   return left.start < right.end && right.start < left.end;
 }

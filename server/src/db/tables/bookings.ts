@@ -46,6 +46,7 @@ export interface BookingTables {
     status: BookingStatus;
     source: 'app' | 'manual';
     idempotencyKey: string | null;
+    requestHash: string | null;
     reminderDueAt: Date | null;
     createdBy: string | null;
     cancelledBy: string | null;

@@ -56,6 +56,19 @@ export function getBusinessDate(schedule: Schedule, instantMs: number): string {
     : date;
 }
 
+/** The instant of `time` on a business date; a time in the opening's part after midnight is on the next day. */
+export function getBusinessInstantMs(
+  schedule: Schedule,
+  date: string,
+  time: string,
+): number {
+  const instantMs = getDayStartMs(date) + parseTimeOfDay(time) * MINUTE_MS;
+  const opening = getOpeningRange(schedule, date);
+  return opening && instantMs + DAY_MS < opening.end
+    ? instantMs + DAY_MS
+    : instantMs;
+}
+
 /** The resource's recurring breaks during the opening that begins on `date`. */
 export function getBreakRanges(
   version: ResourceVersion,
@@ -81,13 +94,23 @@ export function getWorkingRanges(
   const version = getResourceVersion(resource, date);
   if (!opening || !version?.active) return [];
 
-  const closedRanges = closures
-    .filter(({ resourceId }) => !resourceId || resourceId === resource.id)
-    .flatMap((closure) => getClosedRanges(closure, date, opening));
+  const closedRanges = filterResourceClosures(closures, resource.id).flatMap(
+    (closure) => getClosedRanges(closure, date, opening),
+  );
   return subtractRanges(getShiftRanges(version, date, opening), [
     ...getBreakRanges(version, date, opening),
     ...closedRanges,
   ]);
+}
+
+/** The closures of the whole business and those of one resource. */
+export function filterResourceClosures<Closure extends ClosureRange>(
+  closures: Closure[],
+  resourceId: string,
+): Closure[] {
+  return closures.filter(
+    (closure) => !closure.resourceId || closure.resourceId === resourceId,
+  );
 }
 
 /** What a closure covers of the opening that begins on `date`. */
@@ -103,7 +126,8 @@ export function getClosedRanges(
   return clipRanges([closure], opening);
 }
 
-function getShiftRanges(
+/** The resource's own hours within the opening that begins on `date`. */
+export function getShiftRanges(
   version: ResourceVersion,
   date: string,
   opening: TimeRange,

@@ -5,6 +5,7 @@ import {
   parseTimeOfDay,
 } from '../../utils/local-time.ts';
 import type { PriceRule, ScheduleService } from './schedule.ts';
+import type { Selection } from './selection.ts';
 
 const WEEK_MIN = 7 * DAY_MIN;
 
@@ -15,6 +16,40 @@ export interface PricedService {
   name: string;
   durationMin: number;
   priceKurus: number;
+}
+
+export interface SelectionPrice {
+  services: PricedService[];
+  totalKurus: number;
+}
+
+/**
+ * The price of a selection at `startMs`. In a booking that is being changed, a
+ * service keeps its booked price unless the catalog prices the old and the new
+ * start differently, and the total stays while every service does.
+ */
+export function priceSelection(
+  selection: Selection,
+  startMs: number,
+): SelectionPrice {
+  const { booking } = selection;
+  const current = priceServices(selection.services, startMs);
+  if (!booking)
+    return { services: current, totalKurus: sumPriceKurus(current) };
+
+  const previous = priceServices(selection.services, booking.startAt.getTime());
+  const services = current.map((service, index) => {
+    const booked = booking.services.find(({ id }) => id === service.id);
+    const hasSamePrice = service.priceKurus === previous[index]?.priceKurus;
+    return booked && hasSamePrice ? booked : service;
+  });
+  const isUnchanged =
+    services.length === booking.services.length &&
+    services.every((service) => booking.services.includes(service));
+  return {
+    services,
+    totalKurus: isUnchanged ? booking.totalKurus : sumPriceKurus(services),
+  };
 }
 
 /** Prices each service by the rule in force at the booking's start, or by its base price. */

@@ -60,6 +60,17 @@ export async function getSchedule(
   return schedule;
 }
 
+/** Encloses the inclusive business dates; the last opening can run until the end of the next day. */
+export function getBusinessDateBounds(
+  from: string,
+  to: string,
+): { start: Date; end: Date } {
+  return {
+    start: new Date(getDayStartMs(from)),
+    end: new Date(getDayStartMs(to) + 2 * DAY_MS),
+  };
+}
+
 export interface OccupancyFilter {
   businessId: string;
   /** Inclusive business dates. */
@@ -73,9 +84,7 @@ export async function getOccupancy(
   db: Database,
   { businessId, from, to, excludedBookingId }: OccupancyFilter,
 ): Promise<Occupancy> {
-  const start = new Date(getDayStartMs(from));
-  // The opening of the last date can run until the end of the next day.
-  const end = new Date(getDayStartMs(to) + 2 * DAY_MS);
+  const { start, end } = getBusinessDateBounds(from, to);
   const earliestBookingStart = new Date(
     start.getTime() - MAX_BOOKING_DURATION_MIN * MINUTE_MS,
   );

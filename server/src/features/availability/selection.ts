@@ -1,8 +1,9 @@
 import {
+  ApiError,
   createNotFoundError,
   createValidationError,
 } from '../../http/errors.ts';
-import { sumDurationMin } from './pricing.ts';
+import { sumDurationMin, type PricedService } from './pricing.ts';
 import type {
   Schedule,
   ScheduleResource,
@@ -12,24 +13,37 @@ import type {
 /** No booking is longer, which bounds every overlap query. */
 export const MAX_BOOKING_DURATION_MIN = 720;
 
-export interface Selection {
-  services: ScheduleService[];
-  /** The resources that perform every service, in catalog order. */
-  resources: ScheduleResource[];
-  durationMin: number;
+/** The booking that a selection would replace. */
+export interface ExistingBooking {
+  id: string;
+  resourceId: string;
+  services: PricedService[];
+  startAt: Date;
+  totalKurus: number;
 }
 
-/** Resolves the chosen ids against the catalog. Without `resourceId`, any qualified resource may serve. */
+export interface Selection {
+  services: ScheduleService[];
+  /** The resources that perform every service, in order of assignment. */
+  resources: ScheduleResource[];
+  durationMin: number;
+  booking?: ExistingBooking;
+}
+
+/**
+ * Resolves the chosen ids against the catalog. Without `resourceId`, any
+ * qualified resource may serve. The services and the resource of `booking`
+ * stay selectable after they leave the catalog, and its resource comes first.
+ */
 export function resolveSelection(
   schedule: Schedule,
   serviceIds: string[],
   resourceId?: string | null,
+  booking?: ExistingBooking,
 ): Selection {
-  const services = serviceIds.map((serviceId) => {
-    const service = schedule.services.find(({ id }) => id === serviceId);
-    if (!service) throw createNotFoundError('serviceIds', serviceId);
-    return service;
-  });
+  const services = serviceIds.map((serviceId) =>
+    resolveService(schedule, serviceId, booking),
+  );
   if (schedule.type === 'pitch' && services.length > 1) {
     throw createValidationError(
       'serviceIds',
@@ -44,9 +58,12 @@ export function resolveSelection(
     );
   }
 
-  const candidates = schedule.resources.filter(
-    ({ id, isArchived }) => !isArchived && (!resourceId || id === resourceId),
-  );
+  const candidates = [
+    ...schedule.resources.filter(({ id }) => id === booking?.resourceId),
+    ...schedule.resources.filter(
+      ({ id, isArchived }) => id !== booking?.resourceId && !isArchived,
+    ),
+  ].filter(({ id }) => !resourceId || id === resourceId);
   const resources = candidates.filter(({ id }) =>
     services.every(({ resourceIds }) => resourceIds.includes(id)),
   );
@@ -56,5 +73,38 @@ export function resolveSelection(
   if (resourceId && resources.length === 0) {
     throw createValidationError('resourceId', 'must perform every service');
   }
-  return { services, resources, durationMin };
+  return { services, resources, durationMin, booking };
+}
+
+/** Resolves ids that were stored earlier; undefined once the catalog no longer offers them. */
+export function findSelection(
+  schedule: Schedule,
+  serviceIds: string[],
+  resourceId: string | null,
+): Selection | undefined {
+  try {
+    return resolveSelection(schedule, serviceIds, resourceId);
+  } catch (error) {
+    if (error instanceof ApiError) return undefined;
+    throw error;
+  }
+}
+
+function resolveService(
+  schedule: Schedule,
+  serviceId: string,
+  booking?: ExistingBooking,
+): ScheduleService {
+  const service = schedule.services.find(({ id }) => id === serviceId);
+  const booked = booking?.services.find(({ id }) => id === serviceId);
+  if (booking && booked) {
+    return {
+      ...booked,
+      priceKurus: service?.priceKurus ?? booked.priceKurus,
+      priceRules: service?.priceRules ?? [],
+      resourceIds: [booking.resourceId, ...(service?.resourceIds ?? [])],
+    };
+  }
+  if (!service) throw createNotFoundError('serviceIds', serviceId);
+  return service;
 }

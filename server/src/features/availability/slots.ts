@@ -14,16 +14,15 @@ import {
   getOpeningRange,
   getWorkingRanges,
 } from './opening-hours.ts';
-import { priceServices, sumPriceKurus } from './pricing.ts';
+import { priceSelection, type SelectionPrice } from './pricing.ts';
 import type { Occupancy, Schedule } from './schedule.ts';
 import type { Selection } from './selection.ts';
 
 export const BOOKING_WINDOW_DAYS = 14;
 
-export interface Slot extends TimeRange {
+export interface Slot extends TimeRange, SelectionPrice {
   /** The first free qualified resource in catalog order; null when the slot is taken. */
   freeResourceId: string | null;
-  totalKurus: number;
 }
 
 export interface DaySlots {
@@ -84,7 +83,7 @@ export function generateSlots(query: SlotQuery, date: string): DaySlots {
       start,
       end: range.end,
       freeResourceId: freeResource?.id ?? null,
-      totalKurus: sumPriceKurus(priceServices(selection.services, start)),
+      ...priceSelection(selection, start),
     });
   }
 

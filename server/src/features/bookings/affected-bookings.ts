@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import type { Database } from '../../db/database.ts';
+import { ApiError } from '../../http/errors.ts';
+import { toIsoRange } from '../../utils/time-range.ts';
+import { getSchedule } from '../availability/repository.ts';
+import type { BookedRange } from '../availability/schedule.ts';
+import { toBookedRange } from './booking-values.ts';
+import { cancelBookings } from './cancel-bookings.ts';
+import { selectPanelBookings } from './repository.ts';
+
+const onAffectedSchema = z.enum(['keep', 'cancel']).meta({ id: 'OnAffected' });
+
+export const affectedBookingsQuerySchema = z.object({
+  onAffected: onAffectedSchema
+    .optional()
+    .describe(
+      'What happens to the future bookings that the change hits. When omitted, such a change gets bookings_affected and is not saved.',
+    ),
+});
+
+export type OnAffected = z.infer<typeof onAffectedSchema>;
+
+export interface FutureBooking extends BookedRange {
+  businessDate: string;
+  serviceIds: string[];
+}
+
+interface ScheduleChange {
+  businessId: string;
+  /** Called with each confirmed booking that has not started. */
+  isAffected: (booking: FutureBooking) => boolean;
+  onAffected: OnAffected | undefined;
+  /** Set it when the time of a cancelled booking stays bookable. */
+  notifyAlerts?: boolean;
+  userId: string;
+  now: Date;
+}
+
+/**
+ * Keeps or cancels the future bookings that a change hits. Without
+ * `onAffected` it throws `bookings_affected`, which rolls the change back.
+ * The caller holds the business lock.
+ */
+export async function resolveAffectedBookings(
+  transaction: Database,
+  change: ScheduleChange,
+): Promise<void> {
+  const { businessId, isAffected, onAffected, now } = change;
+  if (onAffected === 'keep') return;
+
+  const futureBookings = await selectPanelBookings(transaction, businessId)
+    .where('bookings.status', '=', 'confirmed')
+    .where('bookings.startAt', '>=', now)
+    .orderBy('bookings.startAt')
+    .orderBy('resources.sortOrder')
+    .execute();
+  const bookings = futureBookings.filter((booking) =>
+    isAffected({
+      ...toBookedRange(booking),
+      businessDate: booking.businessDate,
+      serviceIds: booking.services.map(({ id }) => id),
+    }),
+  );
+  if (bookings.length === 0) return;
+
+  if (!onAffected) {
+    throw new ApiError(
+      'bookings_affected',
+      `The change affects ${bookings.length} future bookings; set onAffected to keep or cancel`,
+      {
+        affectedBookings: bookings.map((booking) => ({
+          id: booking.id,
+          ...toIsoRange(toBookedRange(booking)),
+          customerName: booking.customerName,
+          resourceName: booking.resourceName,
+        })),
+      },
+    );
+  }
+  await cancelBookings(transaction, {
+    schedule: await getSchedule(transaction, businessId),
+    bookingIds: bookings.map(({ id }) => id),
+    cancelledBy: change.userId,
+    isByBusiness: true,
+    notifyAlerts: change.notifyAlerts ?? false,
+    now,
+  });
+}

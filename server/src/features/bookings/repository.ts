@@ -1,0 +1,72 @@
+import type { SelectQueryBuilder } from 'kysely';
+import type { Database, Tables } from '../../db/database.ts';
+import { createNotFoundError } from '../../http/errors.ts';
+import type { BookingFieldsRow } from './booking-fields.ts';
+
+/** A booking with the business's record of its customer. */
+export interface PanelBookingRow extends BookingFieldsRow {
+  isCustomerBlocked: boolean;
+}
+
+/** Selects the rows that `toPanelBookingResponse` maps, scoped to one business. */
+export function selectPanelBookings(
+  db: Database,
+  businessId: string,
+): SelectQueryBuilder<
+  Tables,
+  'bookings' | 'resources' | 'customers',
+  PanelBookingRow
+> {
+  return db
+    .selectFrom('bookings')
+    .innerJoin('resources', 'resources.id', 'bookings.resourceId')
+    .innerJoin('customers', 'customers.id', 'bookings.customerId')
+    .selectAll('bookings')
+    .select([
+      'resources.name as resourceName',
+      'customers.name as customerName',
+      'customers.phone as customerPhone',
+      'customers.isBlocked as isCustomerBlocked',
+    ])
+    .where('bookings.businessId', '=', businessId);
+}
+
+export interface BookingKey {
+  businessId: string;
+  bookingId: string;
+  /** When set, another user's booking is not found. */
+  userId?: string;
+}
+
+export async function getPanelBookingRow(
+  db: Database,
+  { businessId, bookingId, userId }: BookingKey,
+): Promise<PanelBookingRow> {
+  const booking = await selectPanelBookings(db, businessId)
+    .where('bookings.id', '=', bookingId)
+    .executeTakeFirst();
+  if (!booking || (userId && booking.userId !== userId)) {
+    throw createNotFoundError('bookingId', bookingId);
+  }
+  return booking;
+}
+
+/** The members whose permissions open the agenda. */
+export async function listAgendaUserIds(
+  db: Database,
+  businessId: string,
+): Promise<string[]> {
+  const members = await db
+    .selectFrom('members')
+    .innerJoin('businesses', 'businesses.id', 'members.businessId')
+    .select('members.userId')
+    .where('members.businessId', '=', businessId)
+    .where((eb) =>
+      eb.or([
+        eb('members.permissions', '&&', eb.val(['agenda', 'bookings'])),
+        eb('members.userId', '=', eb.ref('businesses.ownerId')),
+      ]),
+    )
+    .execute();
+  return members.flatMap(({ userId }) => userId ?? []);
+}
