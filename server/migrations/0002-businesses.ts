@@ -2,6 +2,15 @@ import { sql, type Kysely } from 'kysely';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
+    create extension if not exists cube;
+    create extension if not exists pg_trgm;
+
+    -- A point on the unit sphere. The straight-line distance between two points
+    -- orders them as the great-circle distance does, and a GiST index can sort by it.
+    create function to_unit_vector(lat double precision, lng double precision) returns cube
+      language sql immutable strict parallel safe
+      return cube(array[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)]);
+
     -- Folds case and diacritics, so that "ISIK" and "Işık" compare equal.
     create function normalize_search_text(value text) returns text
       language sql immutable parallel safe
@@ -20,6 +29,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       district text not null,
       lat double precision not null,
       lng double precision not null,
+      location cube not null generated always as (to_unit_vector(lat, lng)) stored,
       slot_step_min integer not null check (slot_step_min in (15, 30, 60)),
       cancel_cutoff_min integer not null default 120,
       photo_id uuid,
@@ -31,6 +41,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index on businesses (owner_id);
     create index on businesses (name, id);
+    create index on businesses using gist (location);
+    create index on businesses using gin (search_text gin_trgm_ops);
 
     create table business_photos (
       id uuid primary key default gen_random_uuid(),

@@ -1,5 +1,8 @@
-import type { Database } from '../../db/database.ts';
+import type { Insertable, Selectable, Updateable } from 'kysely';
+import type { Database, Tables } from '../../db/database.ts';
 import { permissionSchema } from '../../http/access.ts';
+import { ApiError, createNotFoundError } from '../../http/errors.ts';
+import { publishEvents } from '../events/publish-events.ts';
 import type { MemberResponse, MembershipResponse } from './schemas.ts';
 
 /** The open businesses that the user belongs to, by name. */
@@ -54,4 +57,93 @@ export async function listMembers(
     permissions:
       row.ownerName === null ? row.permissions : permissionSchema.options,
   }));
+}
+
+export type MemberRow = Selectable<Tables['members']>;
+
+export function getMemberRow(
+  db: Database,
+  businessId: string,
+  key: 'id' | 'userId',
+  id: string,
+): Promise<MemberRow> {
+  return db
+    .selectFrom('members')
+    .selectAll()
+    .where('businessId', '=', businessId)
+    .where(key, '=', id)
+    .executeTakeFirstOrThrow(() => createNotFoundError('memberId', id));
+}
+
+/** Links the member to the phone's account, if it has one, and returns the member's id. */
+export async function insertMember(
+  db: Database,
+  values: Omit<Insertable<Tables['members']>, 'userId'>,
+): Promise<string> {
+  const userId = db
+    .selectFrom('users')
+    .select('id')
+    .where('phone', '=', values.phone);
+  const { id } = await db
+    .insertInto('members')
+    .values({ ...values, userId })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export async function updateMemberRow(
+  db: Database,
+  id: string,
+  values: Updateable<Tables['members']>,
+): Promise<void> {
+  if (Object.keys(values).length === 0) return;
+  await db.updateTable('members').set(values).where('id', '=', id).execute();
+}
+
+export async function deleteMemberRow(db: Database, id: string): Promise<void> {
+  await db.deleteFrom('members').where('id', '=', id).execute();
+}
+
+export async function getOwnerId(
+  db: Database,
+  businessId: string,
+): Promise<string | null> {
+  const { ownerId } = await db
+    .selectFrom('businesses')
+    .select('ownerId')
+    .where('id', '=', businessId)
+    .executeTakeFirstOrThrow();
+  return ownerId;
+}
+
+/** Repeats the route's access check under the business lock, because a transfer may have committed in between. */
+export async function assertOwner(
+  transaction: Database,
+  businessId: string,
+  userId: string,
+): Promise<void> {
+  if ((await getOwnerId(transaction, businessId)) === userId) return;
+  throw new ApiError(
+    'forbidden',
+    `Access to businessId ${businessId} requires: owner`,
+  );
+}
+
+/** Tells the members' open apps to refetch their memberships. */
+export async function publishToMembers(
+  db: Database,
+  businessId: string,
+): Promise<void> {
+  const members = await db
+    .selectFrom('members')
+    .select('userId')
+    .where('businessId', '=', businessId)
+    .execute();
+  await publishEvents(
+    db,
+    members.flatMap(({ userId }) =>
+      userId ? { topic: 'user' as const, id: userId } : [],
+    ),
+  );
 }

@@ -1,0 +1,131 @@
+import type { AppContext } from '../../context.ts';
+import { withBusinessLock } from '../../db/business-lock.ts';
+import type { Database } from '../../db/database.ts';
+import { createValidationError } from '../../http/errors.ts';
+import { permissionSchema } from '../../http/access.ts';
+import {
+  resolveAffectedBookings,
+  type OnAffected,
+} from '../bookings/affected-bookings.ts';
+import { insertResource, insertService } from '../catalog/repository.ts';
+import { publishEvents } from '../events/publish-events.ts';
+import { FIRST_EFFECTIVE_DATE, saveHoursVersion } from '../hours/versions.ts';
+import {
+  assertOwner,
+  insertMember,
+  publishToMembers,
+} from '../members/repository.ts';
+import { RESOURCE_KIND_BY_BUSINESS_TYPE } from './business-type.ts';
+import { assertBelowLimit } from './item-limit.ts';
+import {
+  archiveBusiness,
+  countOwnedBusinesses,
+  getBusinessRow,
+  insertBusiness,
+  insertFavorite,
+  replacePhoto,
+  updateBusinessRow,
+} from './repository.ts';
+import type { CreateBusinessInput, UpdateBusinessInput } from './schemas.ts';
+
+const MAX_OWNED_BUSINESS_COUNT = 10;
+
+/** Creates the business with its owner, hours and catalog in one transaction, and returns its id. */
+export function createBusiness(
+  { db, clock }: AppContext,
+  owner: { id: string; phone: string },
+  input: CreateBusinessInput,
+): Promise<string> {
+  const { weeklyHours, resources = [], services = [], ...settings } = input;
+  const createdAt = clock.now();
+  return db.transaction().execute(async (transaction) => {
+    assertBelowLimit(
+      'Owned businesses',
+      await countOwnedBusinesses(transaction, owner.id),
+      MAX_OWNED_BUSINESS_COUNT,
+    );
+    const businessId = await insertBusiness(transaction, {
+      ...settings,
+      ownerId: owner.id,
+      createdAt,
+    });
+    await insertMember(transaction, {
+      businessId,
+      phone: owner.phone,
+      permissions: permissionSchema.options,
+      createdAt,
+    });
+    if (weeklyHours) {
+      await saveHoursVersion(
+        transaction,
+        businessId,
+        FIRST_EFFECTIVE_DATE,
+        weeklyHours,
+      );
+    }
+
+    const kind = RESOURCE_KIND_BY_BUSINESS_TYPE[input.type];
+    const resourceIds: string[] = [];
+    for (const { name } of resources) {
+      resourceIds.push(
+        await insertResource(
+          transaction,
+          { businessId, name, kind },
+          { effectiveDate: FIRST_EFFECTIVE_DATE, active: true },
+        ),
+      );
+    }
+    for (const service of services) {
+      await insertService(transaction, { ...service, businessId, resourceIds });
+    }
+    await publishEvents(transaction, [{ topic: 'user', id: owner.id }]);
+    return businessId;
+  });
+}
+
+export function updateBusiness(
+  db: Database,
+  businessId: string,
+  changes: UpdateBusinessInput,
+): Promise<void> {
+  return withBusinessLock(db, businessId, async (transaction) => {
+    await updateBusinessRow(transaction, businessId, changes);
+    await publishToMembers(transaction, businessId);
+  });
+}
+
+export async function closeBusiness(
+  { db, clock }: AppContext,
+  request: { businessId: string; userId: string; onAffected?: OnAffected },
+): Promise<void> {
+  const { businessId, userId, onAffected } = request;
+  if (onAffected === 'keep') {
+    throw createValidationError(
+      'onAffected',
+      'must be cancel, because a closed business keeps no booking',
+    );
+  }
+  const now = clock.now();
+  await withBusinessLock(db, businessId, async (transaction) => {
+    await assertOwner(transaction, businessId, userId);
+    await resolveAffectedBookings(transaction, {
+      businessId,
+      isAffected: () => true,
+      onAffected,
+      userId,
+      now,
+    });
+    await replacePhoto(transaction, businessId, null);
+    await archiveBusiness(transaction, businessId, now);
+    await publishToMembers(transaction, businessId);
+  });
+}
+
+export async function addFavorite(
+  db: Database,
+  userId: string,
+  businessId: string,
+): Promise<void> {
+  const business = await getBusinessRow(db, businessId, userId);
+  await insertFavorite(db, userId, business.id);
+}

@@ -1,0 +1,50 @@
+import type { AppContext } from '../../context.ts';
+import { createPage, type Page } from '../../http/pagination.ts';
+import { findSchedules } from '../availability/repository.ts';
+import type { Schedule } from '../availability/schedule.ts';
+import { toBusinessSummary } from '../businesses/summary.ts';
+import { listBookableServices, listPricesKurus } from '../catalog/catalog.ts';
+import { findNextFreeStarts } from './next-free-slots.ts';
+import { findListedBusinesses } from './repository.ts';
+import type { BusinessCard, DiscoverQuery } from './schemas.ts';
+
+export async function listBusinesses(
+  { db, clock }: AppContext,
+  userId: string,
+  query: DiscoverQuery,
+): Promise<Page<BusinessCard>> {
+  const nowMs = clock.now().getTime();
+  const page = createPage(
+    await findListedBusinesses(db, userId, query),
+    (row) => toBusinessSummary(row, nowMs),
+    ({ isFavorite, chordLength, name, id }) => ({
+      isFavorite,
+      chordLength,
+      name,
+      id,
+    }),
+  );
+  const schedules = await findSchedules(
+    db,
+    page.items.map(({ id }) => id),
+  );
+  const startMsByBusinessId = await findNextFreeStarts(db, schedules, nowMs);
+
+  const items = page.items.map((summary) => {
+    const schedule = schedules.find(
+      ({ businessId }) => businessId === summary.id,
+    );
+    const startMs = startMsByBusinessId.get(summary.id);
+    return {
+      ...summary,
+      lowestPriceKurus: schedule ? getLowestPriceKurus(schedule) : null,
+      nextFreeSlotStart: startMs ? new Date(startMs).toISOString() : null,
+    };
+  });
+  return { items, nextCursor: page.nextCursor };
+}
+
+function getLowestPriceKurus(schedule: Schedule): number | null {
+  const prices = listBookableServices(schedule).flatMap(listPricesKurus);
+  return prices.length > 0 ? Math.min(...prices) : null;
+}
