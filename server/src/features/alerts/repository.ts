@@ -1,9 +1,11 @@
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Database, Tables } from '../../db/database.ts';
 import type { BusinessType } from '../../db/tables/businesses.ts';
+import type { TimeRange } from '../../utils/time-range.ts';
 import type { BookedRange } from '../availability/schedule.ts';
 
 export type AlertRow = Selectable<Tables['slotAlerts']>;
+export type NewAlert = Omit<AlertRow, 'id' | 'status'>;
 
 export interface AlertListRow extends AlertRow {
   businessName: string;
@@ -79,4 +81,47 @@ export async function deleteHeldAlerts(
     .where('status', '=', 'active')
     .where(matchRanges(heldRanges))
     .execute();
+}
+
+export function insertAlert(
+  transaction: Database,
+  values: NewAlert,
+): Promise<AlertRow> {
+  return transaction
+    .insertInto('slotAlerts')
+    .values({ ...values, status: 'active' })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns whether the user had that alert. */
+export async function deleteUserAlert(
+  db: Database,
+  userId: string,
+  alertId: string,
+): Promise<boolean> {
+  const { numDeletedRows } = await db
+    .deleteFrom('slotAlerts')
+    .where('userId', '=', userId)
+    .where('id', '=', alertId)
+    .executeTakeFirst();
+  return numDeletedRows > 0n;
+}
+
+/** The resources on which the user has a confirmed booking that overlaps `range`. */
+export async function listHeldResourceIds(
+  db: Database,
+  { userId, businessId }: { userId: string; businessId: string },
+  range: TimeRange,
+): Promise<string[]> {
+  const bookings = await db
+    .selectFrom('bookings')
+    .select('resourceId')
+    .where('userId', '=', userId)
+    .where('businessId', '=', businessId)
+    .where('status', '=', 'confirmed')
+    .where('startAt', '<', new Date(range.end))
+    .where('endAt', '>', new Date(range.start))
+    .execute();
+  return bookings.map(({ resourceId }) => resourceId);
 }

@@ -71,8 +71,7 @@ export function getBusinessDateBounds(
   };
 }
 
-export interface OccupancyFilter {
-  businessId: string;
+interface OccupancyPeriod {
   /** Inclusive business dates. */
   from: string;
   to: string;
@@ -82,21 +81,34 @@ export interface OccupancyFilter {
 
 export async function getOccupancy(
   db: Database,
-  { businessId, from, to, excludedBookingId }: OccupancyFilter,
+  { businessId, ...period }: OccupancyPeriod & { businessId: string },
 ): Promise<Occupancy> {
+  const occupancies = await findOccupancies(db, {
+    ...period,
+    businessIds: [businessId],
+  });
+  return occupancies.get(businessId) as Occupancy;
+}
+
+/** The result has an entry for every id. */
+export async function findOccupancies(
+  db: Database,
+  filter: OccupancyPeriod & { businessIds: string[] },
+): Promise<Map<string, Occupancy>> {
+  const { businessIds, from, to, excludedBookingId } = filter;
   const { start, end } = getBusinessDateBounds(from, to);
   const earliestBookingStart = new Date(
     start.getTime() - MAX_BOOKING_DURATION_MIN * MINUTE_MS,
   );
-  const { rows } = await sql<Occupancy>`
-    select
+  const { rows } = await sql<Occupancy & { id: string }>`
+    select business.id,
       (
         select coalesce(json_agg(json_build_object(
           'resourceId', resource_id, 'startDate', start_date, 'endDate', end_date,
           'start', date_part('epoch', start_at) * 1000, 'end', date_part('epoch', end_at) * 1000
         )), '[]')
         from closures
-        where business_id = ${businessId} and end_at > ${start} and start_at < ${end}
+        where business_id = business.id and end_at > ${start} and start_at < ${end}
       ) as closures,
       (
         select coalesce(json_agg(json_build_object(
@@ -104,11 +116,12 @@ export async function getOccupancy(
           'start', date_part('epoch', start_at) * 1000, 'end', date_part('epoch', end_at) * 1000
         )), '[]')
         from bookings
-        where business_id = ${businessId}
+        where business_id = business.id
           and start_at > ${earliestBookingStart} and start_at < ${end}
           and status in ('confirmed', 'completed')
-          and id is distinct from ${excludedBookingId ?? null}
+          and bookings.id is distinct from ${excludedBookingId ?? null}
       ) as bookings
+    from unnest(${businessIds}::uuid[]) as business (id)
   `.execute(db);
-  return rows[0] as Occupancy;
+  return new Map(rows.map(({ id, ...occupancy }) => [id, occupancy]));
 }

@@ -1,12 +1,14 @@
 import { defineRoute, type Route } from '../../http/define-route.ts';
-import { createPageSchema } from '../../http/pagination.ts';
 import { businessParamsSchema, dateSchema } from '../../http/schemas.ts';
 import {
-  daySlotsSchema,
+  availabilitySchema,
+  panelSlotGridSchema,
   selectionQuerySchema,
-  type DaySlotsResponse,
+  slotGridSchema,
 } from './schemas.ts';
-import { listDaySlots } from './service.ts';
+import { getAvailability, getPanelSlotGrid, getSlotGrid } from './service.ts';
+
+const dayQuerySchema = selectionQuerySchema.extend({ date: dateSchema });
 
 export const availabilityRoutes: Route[] = [
   defineRoute(
@@ -17,13 +19,11 @@ export const availabilityRoutes: Route[] = [
       summary: 'Get the slot grid of one business date',
       access: 'user',
       params: businessParamsSchema,
-      query: selectionQuerySchema.extend({ date: dateSchema }),
-      response: daySlotsSchema,
+      query: dayQuerySchema,
+      response: slotGridSchema,
     },
-    async ({ context, params, query }) => {
-      const [day] = await listDaySlots(context, { ...params, ...query });
-      return day as DaySlotsResponse;
-    },
+    ({ context, user, params, query }) =>
+      getSlotGrid(context, { ...params, ...query, userId: user.id }),
   ),
   defineRoute(
     {
@@ -34,11 +34,24 @@ export const availabilityRoutes: Route[] = [
       access: 'user',
       params: businessParamsSchema,
       query: selectionQuerySchema,
-      response: createPageSchema(daySlotsSchema),
+      response: availabilitySchema,
     },
-    async ({ context, params, query }) => ({
-      items: await listDaySlots(context, { ...params, ...query }),
-      nextCursor: null,
-    }),
+    ({ context, user, params, query }) =>
+      getAvailability(context, { ...params, ...query, userId: user.id }),
+  ),
+  defineRoute(
+    {
+      operationId: 'getPanelSlots',
+      method: 'get',
+      path: '/panel/businesses/:businessId/slots',
+      summary: 'Get the slot grid of any date up to the horizon',
+      access: ['bookings'],
+      params: businessParamsSchema,
+      query: dayQuerySchema,
+      response: panelSlotGridSchema,
+      errorCodes: ['booking_too_far_ahead'],
+    },
+    ({ context, params, query }) =>
+      getPanelSlotGrid(context, { ...params, ...query }),
   ),
 ];

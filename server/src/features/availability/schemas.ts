@@ -7,7 +7,8 @@ import {
   timeOfDaySchema,
   weekdaySchema,
 } from '../../http/schemas.ts';
-import type { DaySlots } from './slots.ts';
+import { toIsoRange } from '../../utils/time-range.ts';
+import type { Slot } from './slots.ts';
 
 export const dayHoursSchema = z
   .object({ day: weekdaySchema, open: timeOfDaySchema, close: timeOfDaySchema })
@@ -18,9 +19,7 @@ export const selectionQuerySchema = z.object({
   resourceId: idSchema.optional(),
   bookingId: idSchema
     .optional()
-    .describe(
-      "The caller's booking that is being moved; its own time counts as free.",
-    ),
+    .describe('The booking that is being moved; its own time counts as free.'),
 });
 
 const slotSchema = z
@@ -29,10 +28,13 @@ const slotSchema = z
     end: instantOutputSchema,
     status: z.enum(['free', 'taken']),
     totalKurus: z.int(),
+    servicePricesKurus: z
+      .array(z.int())
+      .describe('The price of each service, in the order of serviceIds.'),
   })
   .meta({ id: 'Slot' });
 
-export const daySlotsSchema = z
+const daySlotsSchema = z
   .object({
     date: dateSchema,
     isClosed: z.boolean(),
@@ -40,20 +42,56 @@ export const daySlotsSchema = z
   })
   .meta({ id: 'DaySlots' });
 
-export type DaySlotsResponse = z.infer<typeof daySlotsSchema>;
+const gridSettingsShape = {
+  cancelCutoffMin: z
+    .int()
+    .describe(
+      "A booking's cancellation deadline is this long before its start.",
+    ),
+  utcOffsetMin: z.int(),
+};
 
-export function toDaySlotsResponse(
-  date: string,
-  { isClosed, slots }: DaySlots,
-): DaySlotsResponse {
+export const slotGridSchema = z
+  .object({ ...daySlotsSchema.shape, ...gridSettingsShape })
+  .meta({ id: 'SlotGrid' });
+
+export const availabilitySchema = z
+  .object({
+    items: z.array(daySlotsSchema),
+    nextCursor: z.null(),
+    ...gridSettingsShape,
+  })
+  .meta({ id: 'Availability' });
+
+const panelSlotSchema = z
+  .object({
+    ...slotSchema.shape,
+    resourceId: idSchema
+      .nullable()
+      .describe('The first free qualified resource; null when taken.'),
+    isPast: z.boolean(),
+  })
+  .meta({ id: 'PanelSlot' });
+
+export const panelSlotGridSchema = z
+  .object({
+    ...daySlotsSchema.shape,
+    slots: z.array(panelSlotSchema),
+    utcOffsetMin: z.int(),
+    horizonDate: dateSchema.describe('The last date that staff can book.'),
+  })
+  .meta({ id: 'PanelSlotGrid' });
+
+export type SelectionQuery = z.infer<typeof selectionQuerySchema>;
+export type SlotGridResponse = z.infer<typeof slotGridSchema>;
+export type AvailabilityResponse = z.infer<typeof availabilitySchema>;
+export type PanelSlotGridResponse = z.infer<typeof panelSlotGridSchema>;
+
+export function toSlotResponse(slot: Slot): z.infer<typeof slotSchema> {
   return {
-    date,
-    isClosed,
-    slots: slots.map(({ start, end, freeResourceId, totalKurus }) => ({
-      start: new Date(start).toISOString(),
-      end: new Date(end).toISOString(),
-      status: freeResourceId ? 'free' : 'taken',
-      totalKurus,
-    })),
+    ...toIsoRange(slot),
+    status: slot.freeResourceId ? 'free' : 'taken',
+    totalKurus: slot.totalKurus,
+    servicePricesKurus: slot.services.map(({ priceKurus }) => priceKurus),
   };
 }

@@ -1,30 +1,121 @@
 import type { AppContext } from '../../context.ts';
+import type { Database } from '../../db/database.ts';
+import { getUtcOffsetMin } from '../../utils/local-time.ts';
+import { getPanelBookingRow } from '../bookings/repository.ts';
+import { assertWithinHorizon, getHorizonDate } from './horizon.ts';
 import { getOccupancy, getSchedule } from './repository.ts';
-import { toDaySlotsResponse, type DaySlotsResponse } from './schemas.ts';
-import { resolveSelection } from './selection.ts';
-import { generateSlots, listBookableDates } from './slots.ts';
+import type { Schedule } from './schedule.ts';
+import {
+  toSlotResponse,
+  type AvailabilityResponse,
+  type PanelSlotGridResponse,
+  type SelectionQuery,
+  type SlotGridResponse,
+} from './schemas.ts';
+import { resolveSelection, type Selection } from './selection.ts';
+import { generateSlots, listBookableDates, type SlotQuery } from './slots.ts';
 
-interface AvailabilityRequest {
+interface GridRequest extends SelectionQuery {
   businessId: string;
-  serviceIds: string[];
-  resourceId?: string;
-  /** Limits the result to one date; otherwise it covers every bookable date. */
-  date?: string;
+  /** Restricts `bookingId` to this user's bookings. */
+  userId?: string;
 }
 
-export async function listDaySlots(
+export async function getSlotGrid(
   { db, clock }: AppContext,
-  { businessId, serviceIds, resourceId, date }: AvailabilityRequest,
-): Promise<DaySlotsResponse[]> {
+  request: GridRequest & { date: string },
+): Promise<SlotGridResponse> {
+  const { date } = request;
   const nowMs = clock.now().getTime();
+  const schedule = await getSchedule(db, request.businessId);
+  const query = await loadGridQuery(db, schedule, request, [date]);
+  const { isClosed, slots } = generateSlots(
+    { ...query, earliestStartMs: nowMs },
+    date,
+  );
+  const isBookable = listBookableDates(schedule, nowMs).includes(date);
+  return {
+    date,
+    isClosed,
+    slots: isBookable ? slots.map(toSlotResponse) : [],
+    cancelCutoffMin: schedule.cancelCutoffMin,
+    utcOffsetMin: getUtcOffsetMin(nowMs),
+  };
+}
+
+export async function getAvailability(
+  { db, clock }: AppContext,
+  request: GridRequest,
+): Promise<AvailabilityResponse> {
+  const nowMs = clock.now().getTime();
+  const schedule = await getSchedule(db, request.businessId);
+  const dates = listBookableDates(schedule, nowMs);
+  const query = await loadGridQuery(db, schedule, request, dates);
+  return {
+    items: dates.map((date) => {
+      const day = generateSlots({ ...query, earliestStartMs: nowMs }, date);
+      return {
+        date,
+        isClosed: day.isClosed,
+        slots: day.slots.map(toSlotResponse),
+      };
+    }),
+    nextCursor: null,
+    cancelCutoffMin: schedule.cancelCutoffMin,
+    utcOffsetMin: getUtcOffsetMin(nowMs),
+  };
+}
+
+/** Includes past starts, since staff may record a booking after it began. */
+export async function getPanelSlotGrid(
+  { db, clock }: AppContext,
+  request: GridRequest & { date: string },
+): Promise<PanelSlotGridResponse> {
+  const { businessId, date } = request;
+  const now = clock.now();
   const schedule = await getSchedule(db, businessId);
-  const selection = resolveSelection(schedule, serviceIds, resourceId);
-  const dates = date ? [date] : listBookableDates(schedule, nowMs);
+  const query = await loadGridQuery(db, schedule, request, [date]);
+  const horizonDate = await getHorizonDate(db, businessId, now);
+  assertWithinHorizon(date, horizonDate);
+
+  const day = generateSlots({ ...query, earliestStartMs: -Infinity }, date);
+  return {
+    date,
+    isClosed: day.isClosed,
+    slots: day.slots.map((slot) => ({
+      ...toSlotResponse(slot),
+      resourceId: slot.freeResourceId,
+      isPast: slot.start < now.getTime(),
+    })),
+    utcOffsetMin: getUtcOffsetMin(now.getTime()),
+    horizonDate,
+  };
+}
+
+/** Resolves a query's ids, with the booking that `bookingId` names. */
+export async function loadSelection(
+  db: Database,
+  schedule: Schedule,
+  { serviceIds, resourceId, bookingId, businessId, userId }: GridRequest,
+): Promise<Selection> {
+  const booking = bookingId
+    ? await getPanelBookingRow(db, { businessId, bookingId, userId })
+    : undefined;
+  return resolveSelection(schedule, serviceIds, resourceId, booking);
+}
+
+async function loadGridQuery(
+  db: Database,
+  schedule: Schedule,
+  request: GridRequest,
+  dates: string[],
+): Promise<Omit<SlotQuery, 'earliestStartMs'>> {
+  const selection = await loadSelection(db, schedule, request);
   const occupancy = await getOccupancy(db, {
-    businessId,
+    businessId: schedule.businessId,
     from: dates[0] as string,
     to: dates.at(-1) as string,
+    excludedBookingId: request.bookingId,
   });
-  const query = { schedule, selection, occupancy, earliestStartMs: nowMs };
-  return dates.map((day) => toDaySlotsResponse(day, generateSlots(query, day)));
+  return { schedule, selection, occupancy };
 }

@@ -47,3 +47,7 @@ export function getReminderDueAt(
   const dueAt = new Date(startMs - REMINDER_LEAD_MIN * MINUTE_MS);
   return customerPhone && dueAt > now ? dueAt : null;
 }
+
+export function getCancelDeadline(start: Date, cancelCutoffMin: number): Date {
+  return new Date(start.getTime() - cancelCutoffMin * MINUTE_MS);
+}

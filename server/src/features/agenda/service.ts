@@ -1,0 +1,77 @@
+import type { AppContext } from '../../context.ts';
+import { getUtcOffsetMin, listDates } from '../../utils/local-time.ts';
+import { toIsoRange } from '../../utils/time-range.ts';
+import {
+  getBusinessDate,
+  getOpeningRange,
+  getResourceVersion,
+  getWorkingRanges,
+} from '../availability/opening-hours.ts';
+import { getSchedule } from '../availability/repository.ts';
+import type { Schedule } from '../availability/schedule.ts';
+import { toPanelBookingResponse } from '../bookings/panel-schemas.ts';
+import type { PanelBookingRow } from '../bookings/repository.ts';
+import { listClosedRanges } from './closed-ranges.ts';
+import {
+  listAgendaBookings,
+  listAgendaClosures,
+  type AgendaClosure,
+} from './repository.ts';
+import type { AgendaDay, AgendaQuery, AgendaResponse } from './schemas.ts';
+
+export async function getAgenda(
+  { db, clock }: AppContext,
+  businessId: string,
+  query: AgendaQuery,
+): Promise<AgendaResponse> {
+  const nowMs = clock.now().getTime();
+  const [schedule, closures, bookings] = await Promise.all([
+    getSchedule(db, businessId),
+    listAgendaClosures(db, businessId, query),
+    listAgendaBookings(db, businessId, query),
+  ]);
+  return {
+    days: listDates(query.from, query.to).map((date) =>
+      createAgendaDay(
+        schedule,
+        date,
+        closures,
+        bookings.filter(({ businessDate }) => businessDate === date),
+      ),
+    ),
+    currentDate: getBusinessDate(schedule, nowMs),
+    slotStepMin: schedule.slotStepMin,
+    utcOffsetMin: getUtcOffsetMin(nowMs),
+  };
+}
+
+function createAgendaDay(
+  schedule: Schedule,
+  date: string,
+  closures: AgendaClosure[],
+  bookings: PanelBookingRow[],
+): AgendaDay {
+  const opening = getOpeningRange(schedule, date);
+  const bookedResourceIds = new Set(bookings.map((row) => row.resourceId));
+  const resources = schedule.resources
+    .map((resource) => ({
+      id: resource.id,
+      name: resource.name,
+      kind: resource.kind,
+      isActive: getResourceVersion(resource, date)?.active ?? false,
+      closedRanges: listClosedRanges(schedule, resource, date, closures).map(
+        (range) => ({ ...range, ...toIsoRange(range) }),
+      ),
+    }))
+    .filter(({ id, isActive }) => isActive || bookedResourceIds.has(id));
+  return {
+    date,
+    opening: opening && toIsoRange(opening),
+    isClosed: schedule.resources.every(
+      (resource) =>
+        getWorkingRanges(schedule, resource, date, closures).length === 0,
+    ),
+    resources,
+    bookings: bookings.map(toPanelBookingResponse),
+  };
+}

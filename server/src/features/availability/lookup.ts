@@ -1,0 +1,59 @@
+import type { Database } from '../../db/database.ts';
+import { ApiError } from '../../http/errors.ts';
+import { getLocalDate } from '../../utils/local-time.ts';
+import { getBusinessDate } from './opening-hours.ts';
+import { createQuote, type Quote } from './quote.ts';
+import { getOccupancy } from './repository.ts';
+import type { Occupancy, Schedule } from './schedule.ts';
+import type { Selection } from './selection.ts';
+import { findSlot, listBookableDates, type Slot } from './slots.ts';
+
+export interface StartRequest {
+  schedule: Schedule;
+  selection: Selection;
+  start: Date;
+}
+
+/** The slot, free or taken, that a customer's grid offers at `start`. */
+export async function getOfferedSlot(
+  db: Database,
+  request: StartRequest,
+  now: Date,
+): Promise<Slot & { businessDate: string }> {
+  const { schedule, selection, start } = request;
+  const occupancy = await getOccupancyAtStart(db, request);
+  const slot = findSlot(
+    { schedule, selection, occupancy, earliestStartMs: now.getTime() },
+    start.getTime(),
+  );
+  const businessDate = getBusinessDate(schedule, start.getTime());
+  const bookableDates = listBookableDates(schedule, now.getTime());
+  if (!slot || !bookableDates.includes(businessDate)) {
+    throw new ApiError(
+      'slot_unavailable',
+      `The slot grid does not offer start ${start.toISOString()}`,
+    );
+  }
+  return { ...slot, businessDate };
+}
+
+export async function getQuote(
+  db: Database,
+  request: StartRequest,
+): Promise<Quote> {
+  const { schedule, selection, start } = request;
+  const occupancy = await getOccupancyAtStart(db, request);
+  return createQuote({ schedule, selection, occupancy }, start.getTime());
+}
+
+function getOccupancyAtStart(
+  db: Database,
+  { schedule, selection, start }: StartRequest,
+): Promise<Occupancy> {
+  return getOccupancy(db, {
+    businessId: schedule.businessId,
+    from: getBusinessDate(schedule, start.getTime()),
+    to: getLocalDate(start.getTime()),
+    excludedBookingId: selection.booking?.id,
+  });
+}

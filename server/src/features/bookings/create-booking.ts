@@ -1,0 +1,136 @@
+import { createHash } from 'node:crypto';
+import type { AppContext } from '../../context.ts';
+import { withBusinessLock } from '../../db/business-lock.ts';
+import type { Database } from '../../db/database.ts';
+import { lockUser } from '../../db/user-lock.ts';
+import { ApiError } from '../../http/errors.ts';
+import type { SessionUser } from '../auth/sessions.ts';
+import { getOfferedSlot } from '../availability/lookup.ts';
+import { getSchedule } from '../availability/repository.ts';
+import { resolveSelection } from '../availability/selection.ts';
+import { createNotices } from '../notices/create-notices.ts';
+import {
+  hasReachedBookingLimit,
+  MAX_FUTURE_BOOKING_COUNT,
+  resolveCustomer,
+} from './booking-customers.ts';
+import { draftCustomerNotices, draftStaffNotices } from './booking-notices.ts';
+import {
+  assertExpectedTotal,
+  assertNotBlocked,
+  assignFreeResource,
+} from './guards.ts';
+import {
+  toBookingResponse,
+  type BookingInput,
+  type BookingResponse,
+} from './schemas.ts';
+import {
+  findBookingByIdempotencyKey,
+  getUserBookingRow,
+  type UserBookingRow,
+} from './user-repository.ts';
+import { insertBooking } from './write-bookings.ts';
+
+interface BookingRequest extends BookingInput {
+  user: SessionUser;
+  idempotencyKey: string | undefined;
+}
+
+export function createBooking(
+  { db, clock }: AppContext,
+  request: BookingRequest,
+): Promise<BookingResponse> {
+  return withBusinessLock(db, request.businessId, async (transaction) => {
+    // One idempotency key can arrive for two businesses at once.
+    await lockUser(transaction, request.user.id);
+    const booking =
+      (await findRepeatedBooking(transaction, request)) ??
+      (await bookSlot(transaction, request, clock.now()));
+    return toBookingResponse(booking);
+  });
+}
+
+async function findRepeatedBooking(
+  transaction: Database,
+  request: BookingRequest,
+): Promise<UserBookingRow | undefined> {
+  const { user, idempotencyKey } = request;
+  if (!idempotencyKey) return undefined;
+  const booking = await findBookingByIdempotencyKey(
+    transaction,
+    user.id,
+    idempotencyKey,
+  );
+  if (!booking) return undefined;
+  if (booking.requestHash !== hashRequest(request)) {
+    throw new ApiError(
+      'idempotency_key_reused',
+      `Idempotency-Key ${idempotencyKey} was used for a different request`,
+    );
+  }
+  return getUserBookingRow(transaction, user.id, booking.id);
+}
+
+async function bookSlot(
+  transaction: Database,
+  request: BookingRequest,
+  now: Date,
+): Promise<UserBookingRow> {
+  const { user, businessId, serviceIds, resourceId, start } = request;
+  const schedule = await getSchedule(transaction, businessId);
+  const selection = resolveSelection(schedule, serviceIds, resourceId);
+  const customer = await resolveCustomer(
+    transaction,
+    businessId,
+    { customerName: user.name, customerPhone: user.phone },
+    now,
+  );
+  assertNotBlocked(customer.isBlocked, businessId);
+  if (await hasReachedBookingLimit(transaction, customer.id, now)) {
+    throw new ApiError(
+      'booking_limit_reached',
+      `A customer can hold ${MAX_FUTURE_BOOKING_COUNT} future bookings at businessId ${businessId}`,
+    );
+  }
+  const terms = assignFreeResource(
+    await getOfferedSlot(transaction, { schedule, selection, start }, now),
+  );
+  assertExpectedTotal(terms.totalKurus, request.expectedTotalKurus);
+
+  const { id } = await insertBooking(
+    transaction,
+    {
+      businessId,
+      customer,
+      source: 'app',
+      createdBy: user.id,
+      idempotencyKey: request.idempotencyKey,
+      requestHash: hashRequest(request),
+      now,
+    },
+    terms,
+  );
+  const booking = await getUserBookingRow(transaction, user.id, id);
+  const customerDrafts = draftCustomerNotices(
+    schedule,
+    booking,
+    { event: 'booking_confirmed' },
+    now,
+  );
+  const staffDrafts = await draftStaffNotices(
+    transaction,
+    schedule,
+    [{ ...booking, customerName: customer.name }],
+    { event: 'customer_booked' },
+  );
+  await createNotices(transaction, [...customerDrafts, ...staffDrafts], now);
+  return booking;
+}
+
+function hashRequest(input: BookingInput): string {
+  const { businessId, serviceIds, resourceId, start } = input;
+  return createHash('sha256')
+    .update(JSON.stringify([businessId, serviceIds, resourceId, start]))
+    .digest('base64url');
+}

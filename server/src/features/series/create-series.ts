@@ -1,0 +1,154 @@
+import type { AppContext } from '../../context.ts';
+import { withBusinessLock } from '../../db/business-lock.ts';
+import type { Database } from '../../db/database.ts';
+import { ApiError, createValidationError } from '../../http/errors.ts';
+import { toIsoRange } from '../../utils/time-range.ts';
+import {
+  assertWithinHorizon,
+  getHorizonDate,
+} from '../availability/horizon.ts';
+import { getBusinessDate } from '../availability/opening-hours.ts';
+import { getSchedule } from '../availability/repository.ts';
+import type { Schedule } from '../availability/schedule.ts';
+import { resolveSelection } from '../availability/selection.ts';
+import { resolveCustomer } from '../bookings/booking-customers.ts';
+import { insertBookings } from '../bookings/write-bookings.ts';
+import { listOccurrences, type Occurrence } from './occurrences.ts';
+import { insertSeries, listActiveSeries } from './repository.ts';
+import type { SeriesInput, SeriesPattern, SeriesPreview } from './schemas.ts';
+import { createSeriesNotice } from './series-notice.ts';
+
+const MAX_ACTIVE_SERIES_COUNT = 500;
+
+interface SeriesPlan {
+  schedule: Schedule;
+  startDate: string;
+  horizonDate: string;
+  occurrences: Occurrence[];
+}
+
+export async function previewSeries(
+  { db, clock }: AppContext,
+  businessId: string,
+  pattern: SeriesPattern,
+): Promise<SeriesPreview> {
+  const plan = await planSeries(db, businessId, pattern, clock.now());
+  return {
+    occurrences: plan.occurrences.map((occurrence) => ({
+      date: occurrence.businessDate,
+      ...toIsoRange(occurrence),
+      totalKurus: occurrence.totalKurus,
+      conflict: occurrence.conflict,
+    })),
+    conflictCount: plan.occurrences.filter(({ conflict }) => conflict).length,
+  };
+}
+
+/** Returns the new series's id. */
+export function createSeries(
+  { db, clock }: AppContext,
+  { businessId, createdBy }: { businessId: string; createdBy: string },
+  input: SeriesInput,
+): Promise<string> {
+  return withBusinessLock(db, businessId, async (transaction) => {
+    const now = clock.now();
+    const plan = await planSeries(transaction, businessId, input, now);
+    const customer = await resolveCustomer(transaction, businessId, input, now);
+    await assertBelowSeriesLimit(transaction, businessId, now);
+    const occurrences = getFreeOccurrences(plan, input);
+
+    const { id: seriesId } = await insertSeries(transaction, {
+      businessId,
+      customerId: customer.id,
+      resourceId: input.resourceId,
+      serviceIds: input.serviceIds,
+      weekday: input.weekday,
+      startTime: input.startTime,
+      agreedPriceKurus: input.agreedPriceKurus,
+      startDate: plan.startDate,
+      endDate: input.endDate,
+      generatedUntilDate: plan.horizonDate,
+      createdBy,
+      createdAt: now,
+    });
+    const bookings = await insertBookings(
+      transaction,
+      { businessId, customer, seriesId, source: 'manual', createdBy, now },
+      occurrences,
+    );
+    await createSeriesNotice(transaction, {
+      schedule: plan.schedule,
+      event: 'series_confirmed',
+      bookings,
+      now,
+    });
+    return seriesId;
+  });
+}
+
+async function planSeries(
+  db: Database,
+  businessId: string,
+  pattern: SeriesPattern,
+  now: Date,
+): Promise<SeriesPlan> {
+  const { serviceIds, resourceId } = pattern;
+  const schedule = await getSchedule(db, businessId);
+  const selection = resolveSelection(schedule, serviceIds, resourceId);
+  const horizonDate = await getHorizonDate(db, businessId, now);
+  const currentDate = getBusinessDate(schedule, now.getTime());
+  const startDate =
+    pattern.startDate && pattern.startDate > currentDate
+      ? pattern.startDate
+      : currentDate;
+  assertWithinHorizon(startDate, horizonDate);
+
+  const occurrences = await listOccurrences(db, {
+    schedule,
+    selection,
+    pattern,
+    from: startDate,
+    horizonDate,
+    now,
+  });
+  if (occurrences.length === 0) {
+    throw createValidationError(
+      pattern.endDate ? 'endDate' : 'startDate',
+      `must leave a future occurrence between ${startDate} and ${horizonDate}`,
+    );
+  }
+  return { schedule, startDate, horizonDate, occurrences };
+}
+
+/** Throws `series_conflict` unless conflicts may be skipped and a week is free. */
+function getFreeOccurrences(
+  { occurrences }: SeriesPlan,
+  { skipConflicts }: SeriesInput,
+): Occurrence[] {
+  const freeOccurrences = occurrences.filter(({ conflict }) => !conflict);
+  const conflictDates = occurrences
+    .filter(({ conflict }) => conflict)
+    .map(({ businessDate }) => businessDate);
+  const canSkip = skipConflicts && freeOccurrences.length > 0;
+  if (conflictDates.length > 0 && !canSkip) {
+    throw new ApiError(
+      'series_conflict',
+      `These dates cannot be booked: ${conflictDates.join(', ')}`,
+    );
+  }
+  return freeOccurrences;
+}
+
+async function assertBelowSeriesLimit(
+  transaction: Database,
+  businessId: string,
+  now: Date,
+): Promise<void> {
+  const activeSeries = await listActiveSeries(transaction, businessId, now);
+  if (activeSeries.length >= MAX_ACTIVE_SERIES_COUNT) {
+    throw new ApiError(
+      'item_limit_reached',
+      `A business can have ${MAX_ACTIVE_SERIES_COUNT} active series`,
+    );
+  }
+}
