@@ -21,7 +21,9 @@ import { latitudeSchema, longitudeSchema } from './location.ts';
 
 const MAX_CANCEL_CUTOFF_MIN = 7 * DAY_MIN;
 
-const slotStepSchema = z.literal([15, 30, 60]).meta({ id: 'SlotStepMin' });
+const slotStepSchema = z
+  .union([z.literal(15), z.literal(30), z.literal(60)], 'must be 15, 30 or 60')
+  .meta({ id: 'SlotStepMin' });
 
 const settingsSchema = z.object({
   name: nameSchema,

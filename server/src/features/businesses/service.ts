@@ -2,20 +2,12 @@ import type { AppContext } from '../../context.ts';
 import { withBusinessLock } from '../../db/business-lock.ts';
 import type { Database } from '../../db/database.ts';
 import { createValidationError } from '../../http/errors.ts';
-import { permissionSchema } from '../../http/access.ts';
 import {
   resolveAffectedBookings,
   type OnAffected,
 } from '../bookings/affected-bookings.ts';
-import { insertResource, insertService } from '../catalog/repository.ts';
 import { publishEvents } from '../events/publish-events.ts';
-import { FIRST_EFFECTIVE_DATE, saveHoursVersion } from '../hours/versions.ts';
-import {
-  assertOwner,
-  insertMember,
-  publishToMembers,
-} from '../members/repository.ts';
-import { RESOURCE_KIND_BY_BUSINESS_TYPE } from './business-type.ts';
+import { assertOwner, publishToMembers } from '../members/repository.ts';
 import { assertBelowLimit } from './item-limit.ts';
 import {
   archiveBusiness,
@@ -27,6 +19,7 @@ import {
   updateBusinessRow,
 } from './repository.ts';
 import type { CreateBusinessInput, UpdateBusinessInput } from './schemas.ts';
+import { setUpBusiness } from './setup.ts';
 
 const MAX_OWNED_BUSINESS_COUNT = 10;
 
@@ -36,7 +29,7 @@ export function createBusiness(
   owner: { id: string; phone: string },
   input: CreateBusinessInput,
 ): Promise<string> {
-  const { weeklyHours, resources = [], services = [], ...settings } = input;
+  const { weeklyHours, resources, services, ...settings } = input;
   const createdAt = clock.now();
   return db.transaction().execute(async (transaction) => {
     assertBelowLimit(
@@ -49,35 +42,11 @@ export function createBusiness(
       ownerId: owner.id,
       createdAt,
     });
-    await insertMember(transaction, {
-      businessId,
-      phone: owner.phone,
-      permissions: permissionSchema.options,
-      createdAt,
-    });
-    if (weeklyHours) {
-      await saveHoursVersion(
-        transaction,
-        businessId,
-        FIRST_EFFECTIVE_DATE,
-        weeklyHours,
-      );
-    }
-
-    const kind = RESOURCE_KIND_BY_BUSINESS_TYPE[input.type];
-    const resourceIds: string[] = [];
-    for (const { name } of resources) {
-      resourceIds.push(
-        await insertResource(
-          transaction,
-          { businessId, name, kind },
-          { effectiveDate: FIRST_EFFECTIVE_DATE, active: true },
-        ),
-      );
-    }
-    for (const service of services) {
-      await insertService(transaction, { ...service, businessId, resourceIds });
-    }
+    await setUpBusiness(
+      transaction,
+      { businessId, type: input.type, ownerPhone: owner.phone, createdAt },
+      { weeklyHours, resources, services },
+    );
     await publishEvents(transaction, [{ topic: 'user', id: owner.id }]);
     return businessId;
   });
