@@ -1,9 +1,20 @@
-import type { PushGateway, PushNotice } from '../src/gateways/PushGateway.ts';
+import type {
+  PushGateway,
+  PushNotice,
+  PushResult,
+  PushToken,
+} from '../src/gateways/PushGateway.ts';
 
 export class FakePushGateway implements PushGateway {
+  readonly registrations: { userId: string; token: PushToken }[] = [];
   readonly sends: { userId: string; notice: PushNotice }[] = [];
 
-  async send(userId: string, notice: PushNotice): Promise<void> {
+  async registerToken(userId: string, token: PushToken): Promise<void> {
+    this.registrations.push({ userId, token });
+  }
+
+  async send(userId: string, notice: PushNotice): Promise<PushResult> {
     this.sends.push({ userId, notice });
+    return { status: 'delivered' };
   }
 }

@@ -1,10 +1,21 @@
 import type { SmsGateway } from '../src/gateways/SmsGateway.ts';
 
+export interface SmsMessage {
+  phone: string;
+  text: string;
+}
+
 export class FakeSmsGateway implements SmsGateway {
-  readonly messages: { phone: string; text: string }[] = [];
+  readonly messages: SmsMessage[] = [];
+  readonly #onSend?: (message: SmsMessage) => void;
+
+  constructor(onSend?: (message: SmsMessage) => void) {
+    this.#onSend = onSend;
+  }
 
   async send(phone: string, text: string): Promise<void> {
     this.messages.push({ phone, text });
+    this.#onSend?.({ phone, text });
   }
 
   findLatestCode(phone: string): string | undefined {

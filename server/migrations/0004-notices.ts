@@ -2,6 +2,7 @@ import { sql, type Kysely } from 'kysely';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
+    -- delivery_due_at is the earliest time of a pending notice's next push attempt.
     create table notices (
       id uuid primary key default gen_random_uuid(),
       sequence_number bigint generated always as identity,
@@ -14,12 +15,14 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       read boolean not null default false,
       delivery_state text not null
         check (delivery_state in ('pending', 'delivered', 'skipped', 'failed')),
+      delivery_attempt_count integer not null default 0,
+      delivery_due_at timestamptz,
       sent_at timestamptz not null
     );
     create index on notices (user_id, sent_at desc, sequence_number desc);
     create index on notices (user_id) where not read;
     create index on notices (booking_id) where booking_id is not null;
-    create index on notices (sent_at) where delivery_state = 'pending';
+    create index on notices (delivery_due_at) where delivery_state = 'pending';
 
     create table broadcasts (
       id uuid primary key default gen_random_uuid(),

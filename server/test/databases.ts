@@ -1,25 +1,34 @@
 import { randomBytes } from 'node:crypto';
-import pg from 'pg';
-
-export function getDatabaseUrl(databaseName) {
-  const url = new URL(process.env.DATABASE_URL);
-  url.pathname = databaseName;
-  return url.toString();
-}
-
-async function runAdminStatement(statement) {
-  const client = new pg.Client(getDatabaseUrl('postgres'));
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
-}
+import {
+  replaceDatabaseName,
+  runAdminStatement,
+} from '../dev/admin-database.ts';
+import { readDatabaseUrl } from '../src/config.ts';
 
 /** Creates a database beside the one in DATABASE_URL, which tests never touch. */
 export async function createTestDatabase(templateName = 'template1') {
   const name = `sirasende_test_${randomBytes(6).toString('hex')}`;
-  await runAdminStatement(`create database ${name} template ${templateName}`);
+  const url = replaceDatabaseName(readDatabaseUrl(process.env), name);
+  await runAdminStatement(
+    url,
+    `create database ${name} template ${templateName}`,
+  );
   return {
     name,
-    url: getDatabaseUrl(name),
-    drop: () => runAdminStatement(`drop database ${name} with (force)`),
+    url,
+    drop: () => runAdminStatement(url, `drop database ${name} with (force)`),
+    /** Drops and refuses every connection to this database, as an outage does. */
+    async startOutage() {
+      await runAdminStatement(
+        url,
+        `alter database ${name} allow_connections false`,
+      );
+      await runAdminStatement(
+        url,
+        `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}'`,
+      );
+    },
+    endOutage: () =>
+      runAdminStatement(url, `alter database ${name} allow_connections true`),
   };
 }

@@ -34,4 +34,13 @@ export const test = baseTest.extend({
     await use(server);
     await server.stop();
   },
+  /** Starts another instance on the same database; takes the options of `startTestServer`. */
+  startInstance: async ({ server }, use) => {
+    const instances = [];
+    await use(async (options) => {
+      instances.push(await startTestServer(server.config.databaseUrl, options));
+      return instances.at(-1);
+    });
+    await Promise.all(instances.map((instance) => instance.stop()));
+  },
 });

@@ -14,7 +14,7 @@ export type Tables = AccountTables &
 /** A connection pool or an open transaction. */
 export type Database = Kysely<Tables>;
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const CONNECTION_TIMEOUT_MS = 10_000;
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.DATE, String);

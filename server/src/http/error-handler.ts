@@ -1,4 +1,5 @@
 import type { ErrorRequestHandler } from 'express';
+import { isConnectionError } from '../db/connection-errors.ts';
 import {
   ApiError,
   createValidationError,
@@ -14,19 +15,21 @@ export const handleError: ErrorRequestHandler = (
 ) => {
   if (response.headersSent) return next(error);
   const { code, message, details } = toApiError(error);
-  if (code === 'internal_error') response.err = error;
+  const status = STATUS_BY_ERROR_CODE[code];
+  if (status >= 500) response.err = error;
   if (details.retryAfterSec) {
     response.set('Retry-After', String(details.retryAfterSec));
   }
-  response
-    .status(STATUS_BY_ERROR_CODE[code])
-    .json({ code, message, ...details });
+  response.status(status).json({ code, message, ...details });
 };
 
 function toApiError(
   error: Error & { status?: number; limit?: number },
 ): ApiError {
   if (error instanceof ApiError) return error;
+  if (isConnectionError(error)) {
+    return new ApiError('service_unavailable', 'PostgreSQL did not answer');
+  }
   if (error.status === 413) {
     return new ApiError(
       'payload_too_large',

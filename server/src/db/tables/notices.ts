@@ -4,6 +4,8 @@ import type {
   NoticeParams,
 } from '../../features/notices/notice-params.ts';
 
+export type DeliveryState = 'pending' | 'delivered' | 'skipped' | 'failed';
+
 export interface NoticeTables {
   notices: {
     id: Generated<string>;
@@ -14,7 +16,9 @@ export interface NoticeTables {
     kind: NoticeKind;
     params: JSONColumnType<NoticeParams>;
     read: Generated<boolean>;
-    deliveryState: 'pending' | 'delivered' | 'skipped' | 'failed';
+    deliveryState: DeliveryState;
+    deliveryAttemptCount: Generated<number>;
+    deliveryDueAt: Date | null;
     sentAt: Date;
   };
   broadcasts: {

@@ -49,6 +49,14 @@ export async function findSession(
   return rows[0];
 }
 
+/** Also removes the push token that the session registered. */
+export async function deleteSession(
+  db: Database,
+  tokenHash: string,
+): Promise<void> {
+  await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+}
+
 function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }

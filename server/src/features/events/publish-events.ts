@@ -9,12 +9,16 @@ export interface ChangeEvent {
   id: string;
 }
 
+export function serializeEvent({ topic, id }: ChangeEvent): string {
+  return JSON.stringify({ topic, id });
+}
+
 /** Inside a transaction, PostgreSQL delivers the events only on commit. */
 export async function publishEvents(
   db: Database,
   events: ChangeEvent[],
 ): Promise<void> {
-  const payloads = events.map((event) => JSON.stringify(event));
+  const payloads = events.map(serializeEvent);
   await sql`
     select pg_notify(${EVENT_CHANNEL}, payload)
     from unnest(${payloads}::text[]) as payload

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { defineRoute, type Route } from '../../http/define-route.ts';
-import { ApiError } from '../../http/errors.ts';
 
 export const healthRoutes: Route[] = [
   defineRoute(
@@ -15,9 +14,7 @@ export const healthRoutes: Route[] = [
       errorCodes: ['service_unavailable'],
     },
     async ({ context }) => {
-      await sql`select 1`.execute(context.db).catch(() => {
-        throw new ApiError('service_unavailable', 'PostgreSQL did not answer');
-      });
+      await sql`select 1`.execute(context.db);
       return { status: 'ok' as const };
     },
   ),

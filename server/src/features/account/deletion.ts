@@ -1,0 +1,70 @@
+import type { AppContext } from '../../context.ts';
+import type { Database } from '../../db/database.ts';
+import { ApiError } from '../../http/errors.ts';
+import { findSchedules } from '../availability/repository.ts';
+import { cancelBookings } from '../bookings/cancel-bookings.ts';
+import { publishEvents } from '../events/publish-events.ts';
+import {
+  anonymizeCustomerRecords,
+  deleteAlerts,
+  deleteUser,
+  findOwnedBusiness,
+  listFutureBookings,
+  lockRelatedBusinesses,
+  lockUser,
+} from './deletion-repository.ts';
+import type { UserIdentity } from './repository.ts';
+
+export function deleteAccount(
+  { db, clock }: AppContext,
+  user: UserIdentity,
+): Promise<void> {
+  const now = clock.now();
+  return db.transaction().execute(async (transaction) => {
+    // Business rows are locked before the user row. The second pass covers a
+    // first booking elsewhere that committed while the user row was unlocked.
+    await removeFromBusinesses(transaction, user, now);
+    await deleteAlerts(transaction, user.id);
+    await lockUser(transaction, user.id);
+    await removeFromBusinesses(transaction, user, now);
+
+    const ownedBusiness = await findOwnedBusiness(transaction, user.id);
+    if (ownedBusiness) {
+      throw new ApiError(
+        'business_owned',
+        `businessId ${ownedBusiness.id} must be transferred or closed first`,
+      );
+    }
+    await deleteUser(transaction, user);
+  });
+}
+
+async function removeFromBusinesses(
+  transaction: Database,
+  user: UserIdentity,
+  now: Date,
+): Promise<void> {
+  const businessIds = await lockRelatedBusinesses(transaction, user);
+  const bookings = await listFutureBookings(transaction, user, now);
+  const schedules = await findSchedules(
+    transaction,
+    bookings.map(({ businessId }) => businessId),
+  );
+  for (const schedule of schedules) {
+    await cancelBookings(transaction, {
+      schedule,
+      bookingIds: bookings
+        .filter(({ businessId }) => businessId === schedule.businessId)
+        .map(({ id }) => id),
+      cancelledBy: user.id,
+      isByBusiness: false,
+      notifyAlerts: true,
+      now,
+    });
+  }
+  await anonymizeCustomerRecords(transaction, user, now);
+  await publishEvents(
+    transaction,
+    businessIds.map((id) => ({ topic: 'business', id })),
+  );
+}
