@@ -31,7 +31,11 @@ export async function createTestUser(server, overrides = {}) {
     createdAt,
     ...overrides,
   });
-  const token = await createSession(server.db, user.id, createdAt);
+  return signInTestUser(server, user);
+}
+
+export async function signInTestUser(server, user) {
+  const token = await createSession(server.db, user.id, server.clock.now());
   const api = supertest.agent(server.url).auth(token, { type: 'bearer' });
   return { ...user, token, api };
 }
