@@ -30,18 +30,11 @@ export async function getBusinessRow(
     );
 }
 
-/** Locks the user's row first, so that simultaneous requests cannot exceed a limit on the count. */
 export async function countOwnedBusinesses(
-  transaction: Database,
+  db: Database,
   userId: string,
 ): Promise<number> {
-  await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .execute();
-  const { count } = await transaction
+  const { count } = await db
     .selectFrom('businesses')
     .select((builder) => builder.fn.countAll<number>().as('count'))
     .where('ownerId', '=', userId)

@@ -1,6 +1,7 @@
 import type { AppContext } from '../../context.ts';
 import { withBusinessLock } from '../../db/business-lock.ts';
 import type { Database } from '../../db/database.ts';
+import { lockUser } from '../../db/user-lock.ts';
 import { createValidationError } from '../../http/errors.ts';
 import {
   resolveAffectedBookings,
@@ -32,6 +33,7 @@ export function createBusiness(
   const { weeklyHours, resources, services, ...settings } = input;
   const createdAt = clock.now();
   return db.transaction().execute(async (transaction) => {
+    await lockUser(transaction, owner.id);
     assertBelowLimit(
       'Owned businesses',
       await countOwnedBusinesses(transaction, owner.id),

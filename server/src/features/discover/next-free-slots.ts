@@ -1,6 +1,6 @@
 import type { Database } from '../../db/database.ts';
 import { addDays, getLocalDate } from '../../utils/local-time.ts';
-import { getOccupancy } from '../availability/repository.ts';
+import { findOccupancies } from '../availability/repository.ts';
 import type { Occupancy, Schedule } from '../availability/schedule.ts';
 import { resolveSelection, type Selection } from '../availability/selection.ts';
 import {
@@ -28,12 +28,13 @@ export async function findNextFreeStarts(
   for (const dayOffset of BATCH_END_DAY_OFFSETS) {
     if (pending.length === 0) break;
     const to = addDays(getLocalDate(nowMs), dayOffset);
+    const occupancies = await findOccupancies(db, {
+      businessIds: pending.map(({ schedule }) => schedule.businessId),
+      from: pending.map(({ dates }) => dates[0]).sort()[0] as string,
+      to,
+    });
     for (const { schedule, dates } of pending) {
-      const occupancy = await getOccupancy(db, {
-        businessId: schedule.businessId,
-        from: dates[0] as string,
-        to,
-      });
+      const occupancy = occupancies.get(schedule.businessId) as Occupancy;
       const batchDates = dates.filter((date) => date <= to);
       const startMs = findFreeStart(schedule, occupancy, batchDates, nowMs);
       if (startMs) startMsByBusinessId.set(schedule.businessId, startMs);
