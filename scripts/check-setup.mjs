@@ -1,0 +1,9 @@
+// Stops `npm run dev` and `npm test` with one message when the server's packages are missing.
+import { existsSync } from 'node:fs';
+
+if (!existsSync(new URL('../server/node_modules', import.meta.url))) {
+  console.error(
+    "The server's packages are missing. Run: npm ci --prefix server",
+  );
+  process.exit(1);
+}

@@ -1,0 +1,25 @@
+import type { auth as source } from '../tr/auth';
+
+export const auth: typeof source = {
+  headline: 'Your barber and your pitch, a few taps away',
+  otherLanguage: 'Türkçe',
+  phoneTitle: 'Sign in with your phone',
+  phoneHint: 'No password. We will text you a 6-digit code.',
+  sendCode: 'Send code',
+  privacyLead: 'How we use your data:',
+  privacyLink: 'Privacy notice',
+  codeTitle: 'Enter the code',
+  codeHint: 'We sent a 6-digit code to:',
+  codeLabel: 'Verification code',
+  resent: 'New code sent',
+  resend: 'Send a new code',
+  resendIn: 'New code available in {{time}}',
+  wrongCode: 'Wrong code. Attempts left: {{attemptCount}}',
+  lockedTitle: 'Sign-in is locked for now',
+  lockedHint: 'Too many wrong codes. Time left: {{time}}',
+  changeNumber: 'Use another number',
+  nameTitle: 'What should we call you?',
+  nameHint: 'The businesses you book with see this name.',
+  nameLabel: 'Full name',
+  start: 'Get started',
+};

@@ -1,0 +1,3 @@
+import type { booking as source } from '../tr/booking';
+
+export const booking: typeof source = {};

@@ -1,0 +1,3 @@
+import type { business as source } from '../tr/business';
+
+export const business: typeof source = {};

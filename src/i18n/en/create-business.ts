@@ -1,0 +1,3 @@
+import type { createBusiness as source } from '../tr/create-business';
+
+export const createBusiness: typeof source = {};

@@ -1,0 +1,3 @@
+import type { customers as source } from '../tr/customers';
+
+export const customers: typeof source = {};

@@ -1,0 +1,3 @@
+import type { members as source } from '../tr/members';
+
+export const members: typeof source = {};

@@ -1,0 +1,3 @@
+import type { notify as source } from '../tr/notify';
+
+export const notify: typeof source = {};

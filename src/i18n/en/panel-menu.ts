@@ -1,0 +1,3 @@
+import type { panelMenu as source } from '../tr/panel-menu';
+
+export const panelMenu: typeof source = {};

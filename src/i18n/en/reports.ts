@@ -1,0 +1,3 @@
+import type { reports as source } from '../tr/reports';
+
+export const reports: typeof source = {};

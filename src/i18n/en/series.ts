@@ -1,0 +1,3 @@
+import type { series as source } from '../tr/series';
+
+export const series: typeof source = {};

@@ -1,0 +1,3 @@
+import type { settings as source } from '../tr/settings';
+
+export const settings: typeof source = {};
