@@ -1,0 +1,193 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetFooterProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, use, createContext, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, StyleSheet, Pressable, Keyboard } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { createStyleHook } from '@/theme/create-style-hook';
+import { spacing, radius } from '@/theme/tokens';
+import { AppText } from './AppText';
+import { confirmDiscard } from './confirmation-store';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+
+interface SheetProps {
+  title: string;
+  /** Shown in place of the title, which then only labels the sheet. */
+  header?: ReactNode;
+  /** Fixed below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Closing then asks first. */
+  hasUnsavedChanges?: boolean;
+  /** Called once the user has dismissed the sheet; the parent then unmounts it. */
+  onClose(): void;
+  children: ReactNode;
+}
+
+const SheetContext = createContext<{
+  footer?: ReactNode;
+  requestClose?(): void;
+}>({});
+
+/** A bottom sheet that is open for as long as it is mounted. */
+export function Sheet({
+  title,
+  header,
+  footer,
+  hasUnsavedChanges,
+  onClose,
+  children,
+}: SheetProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  const requestClose = async (): Promise<void> => {
+    if (hasUnsavedChanges && !(await confirmDiscard())) return;
+    Keyboard.dismiss();
+    onClose();
+  };
+  useHardwareBack(true, requestClose);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Portal>
+      <SheetContext value={{ footer, requestClose }}>
+        <KeyboardAvoidingView
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={StyleSheet.absoluteFill}
+        >
+          <View style={styles.fill}>
+            <BottomSheet
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              topInset={insets.top + spacing.xl}
+              enablePanDownToClose={!hasUnsavedChanges}
+              onClose={onClose}
+              backdropComponent={Backdrop}
+              backgroundComponent={null}
+              handleComponent={Handle}
+              footerComponent={footer ? Footer : undefined}
+              style={styles.sheet}
+            >
+              <BottomSheetScrollView
+                keyboardShouldPersistTaps="handled"
+                enableFooterMarginAdjustment={Boolean(footer)}
+                contentContainerStyle={{
+                  paddingBottom: spacing.lg + (footer ? 0 : insets.bottom),
+                }}
+              >
+                <View style={styles.content}>
+                  {header ?? (
+                    <Row>
+                      <AppText
+                        role="heading"
+                        variant="heading"
+                        style={styles.fill}
+                      >
+                        {title}
+                      </AppText>
+                      <IconButton
+                        icon={X}
+                        color="muted"
+                        label={t('common.close')}
+                        onPress={requestClose}
+                        style={styles.closeButton}
+                      />
+                    </Row>
+                  )}
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </View>
+        </KeyboardAvoidingView>
+      </SheetContext>
+    </Portal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { requestClose } = use(SheetContext);
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      accessibilityHint={null}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      pressBehavior="none"
+      style={[props.style, styles.backdrop]}
+    >
+      <Pressable
+        role="button"
+        aria-label={t('common.cancel')}
+        onPress={requestClose}
+        style={styles.fill}
+      />
+    </BottomSheetBackdrop>
+  );
+}
+
+function Handle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
+function Footer(props: BottomSheetFooterProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <BottomSheetFooter {...props}>
+      <View
+        style={[styles.footer, { paddingBottom: spacing.md + insets.bottom }]}
+      >
+        {use(SheetContext).footer}
+      </View>
+    </BottomSheetFooter>
+  );
+}
+
+const useStyles = createStyleHook(({ palette }) => ({
+  fill: { flex: 1 },
+  backdrop: { backgroundColor: palette.backdrop },
+  sheet: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: palette.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: spacing.sm,
+    borderRadius: radius.full,
+    backgroundColor: palette.borderStrong,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  closeButton: { marginRight: -spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    backgroundColor: palette.surface,
+  },
+}));

@@ -1,0 +1,11 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from 'expo-router';
+import { confirmDiscard } from '@/components/confirmation-store';
+
+/** Asks before the screen is left while `hasUnsavedChanges`. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): void {
+  const navigation = useNavigation();
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+}

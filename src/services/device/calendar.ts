@@ -1,0 +1,13 @@
+export interface CalendarEvent {
+  title: string;
+  location: string;
+  notes: string;
+  /** ISO 8601 instants. */
+  start: string;
+  end: string;
+}
+
+export interface CalendarService {
+  /** Opens the system's event editor, filled in. */
+  addEvent(event: CalendarEvent): Promise<void>;
+}

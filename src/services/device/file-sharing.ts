@@ -1,0 +1,9 @@
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+export interface FileSharingService {
+  shareFile(file: SharedFile): Promise<void>;
+}

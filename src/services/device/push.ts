@@ -1,0 +1,5 @@
+export type PushPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface PushService {
+  getPermission(): Promise<PushPermission>;
+}
