@@ -1,0 +1,1 @@
+export { nativeDeviceServices } from '@/services/device/native';

@@ -1,0 +1,5 @@
+import type { PushService } from '@/services/device/push';
+
+export const browserPush: PushService = {
+  getPermission: async () => 'undetermined',
+};

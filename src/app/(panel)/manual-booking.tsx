@@ -1,0 +1,1 @@
+export { ManualBookingScreen as default } from '@/features/manual-booking/ManualBookingScreen';

@@ -1,0 +1,1 @@
+export { ResourceHoursScreen as default } from '@/features/hours/ResourceHoursScreen';

@@ -1,0 +1,32 @@
+import { Tabs } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Compass from 'lucide-react-native/icons/compass';
+import User from 'lucide-react-native/icons/user';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createTabOptions, useTabBarOptions } from './tab-options';
+
+export function CustomerTabs(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Tabs screenOptions={useTabBarOptions()}>
+      <Tabs.Screen
+        name="index"
+        options={createTabOptions(t('common.tabs.discover'), Compass)}
+      />
+      <Tabs.Screen
+        name="bookings"
+        options={createTabOptions(t('common.tabs.bookings'), CalendarCheck)}
+      />
+      <Tabs.Screen
+        name="notices"
+        options={createTabOptions(t('common.tabs.notices'), Bell)}
+      />
+      <Tabs.Screen
+        name="profile"
+        options={createTabOptions(t('common.tabs.profile'), User)}
+      />
+    </Tabs>
+  );
+}
