@@ -70,7 +70,7 @@ export function priceServices(
   });
 }
 
-export function sumPriceKurus(services: PricedService[]): number {
+function sumPriceKurus(services: PricedService[]): number {
   return services.reduce((total, { priceKurus }) => total + priceKurus, 0);
 }
 
