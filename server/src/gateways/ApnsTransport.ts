@@ -52,8 +52,4 @@ export class ApnsTransport implements PushTransport {
       reason: `APNs: ${failure.status} ${failure.response.reason}`,
     };
   }
-
-  close(): void {
-    void this.#provider.shutdown();
-  }
 }

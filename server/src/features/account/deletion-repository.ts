@@ -72,7 +72,7 @@ export async function deleteAlerts(
 }
 
 /** Waits for, and then blocks, every write that refers to the user. */
-export async function lockUser(
+export async function lockUserForDeletion(
   transaction: Database,
   userId: string,
 ): Promise<void> {

@@ -11,7 +11,7 @@ import {
   findOwnedBusiness,
   listFutureBookings,
   lockRelatedBusinesses,
-  lockUser,
+  lockUserForDeletion,
 } from './deletion-repository.ts';
 import type { UserIdentity } from './repository.ts';
 
@@ -25,7 +25,7 @@ export function deleteAccount(
     // first booking elsewhere that committed while the user row was unlocked.
     await removeFromBusinesses(transaction, user, now);
     await deleteAlerts(transaction, user.id);
-    await lockUser(transaction, user.id);
+    await lockUserForDeletion(transaction, user.id);
     await removeFromBusinesses(transaction, user, now);
 
     const ownedBusiness = await findOwnedBusiness(transaction, user.id);
