@@ -1,4 +1,4 @@
-import { postManualBooking } from './factories.ts';
+import { createTestUser, postManualBooking } from './factories.ts';
 
 /** Sends a request to one of the business's panel routes as its owner. */
 export function sendAsOwner(business, method, path, body) {
@@ -29,6 +29,17 @@ export async function createTestBooking(business, start, options = {}) {
     }).expect(200);
   }
   return body;
+}
+
+/** Books `start` by hand, and returns a new user who has an alert on it. */
+export async function createUserWithAlert(server, business, start) {
+  const { serviceIds } = await createTestBooking(business, start);
+  const user = await createTestUser(server);
+  await user.api
+    .post('/alerts')
+    .send({ businessId: business.id, serviceIds, start })
+    .expect(201);
+  return user;
 }
 
 export async function getBookingStatus(business, booking) {

@@ -40,17 +40,20 @@ type Listing = [
   lng: number,
 ];
 
+function toDetails(
+  listing: Listing,
+): Pick<DemoBusiness, 'name' | 'address' | 'district' | 'lat' | 'lng'> {
+  const [name, address, district, lat, lng] = listing;
+  return { name, address, district, lat, lng };
+}
+
 function createBarbershop(
-  [name, address, district, lat, lng]: Listing,
+  listing: Listing,
   haircutLira: number,
   staffNames: string[],
 ): DemoBusiness {
   return {
-    name,
-    address,
-    district,
-    lat,
-    lng,
+    ...toDetails(listing),
     type: 'barber',
     slotStepMin: 30,
     weeklyHours: createHours(MONDAY_TO_SATURDAY, '09:00', '20:00'),
@@ -60,16 +63,12 @@ function createBarbershop(
 }
 
 function createPitch(
-  [name, address, district, lat, lng]: Listing,
+  listing: Listing,
   hourLira: number,
   pitchNames: string[],
 ): DemoBusiness {
   return {
-    name,
-    address,
-    district,
-    lat,
-    lng,
+    ...toDetails(listing),
     type: 'pitch',
     slotStepMin: 60,
     weeklyHours: createHours(EVERY_DAY, '10:00', '02:00'),

@@ -8,6 +8,7 @@ import {
 import { test } from '../../../test/fixtures.ts';
 import {
   createTestBooking,
+  createUserWithAlert,
   sendAsOwner,
 } from '../../../test/panel-factories.ts';
 import { MONDAY, toInstant, TUESDAY } from '../../../test/time.ts';
@@ -180,15 +181,11 @@ test('closing cancels the future bookings and tells their customers', async ({
 
 test('closing expires the alerts on the business', async ({ server }) => {
   const business = await createTestBusiness(server);
-  const customer = await createTestUser(server);
-  const { start, serviceIds } = await createTestBooking(
+  const customer = await createUserWithAlert(
+    server,
     business,
     toInstant(TUESDAY, '10:00'),
   );
-  await customer.api
-    .post('/alerts')
-    .send({ businessId: business.id, serviceIds, start })
-    .expect(201);
 
   await sendAsOwner(business, 'delete', '?onAffected=cancel').expect(204);
 

@@ -2,8 +2,8 @@ import type { Database } from '../../db/database.ts';
 import type { Locale } from '../../db/tables/accounts.ts';
 import { selectPanelBookings } from '../bookings/repository.ts';
 import { findCustomers } from '../customers/repository.ts';
+import type { Period } from '../reports/period.ts';
 import { matchPeriod } from '../reports/repository.ts';
-import type { Period } from '../reports/schemas.ts';
 import {
   formatAmount,
   formatCsv,

@@ -9,6 +9,7 @@ import { test } from '../../../test/fixtures.ts';
 import {
   createAsOwner,
   createTestBooking,
+  createUserWithAlert,
   getAsOwner,
   getDaySlots,
   sendAsOwner,
@@ -97,15 +98,11 @@ test('a cancellation that a closure causes notifies no alert', async ({
   server,
 }) => {
   const business = await createTestBusiness(server);
-  const customer = await createTestUser(server);
-  const { start, serviceIds } = await createTestBooking(
+  const customer = await createUserWithAlert(
+    server,
     business,
     toInstant(TUESDAY, '10:00'),
   );
-  await customer.api
-    .post('/alerts')
-    .send({ businessId: business.id, serviceIds, start })
-    .expect(201);
 
   await createAsOwner(business, '/closures?onAffected=cancel', TUESDAY_HOLIDAY);
 

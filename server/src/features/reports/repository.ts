@@ -3,7 +3,8 @@ import type { Database } from '../../db/database.ts';
 import { addDays } from '../../utils/local-time.ts';
 import { getBusinessDateBounds } from '../availability/repository.ts';
 import type { BookedRange } from '../availability/schedule.ts';
-import type { Period, TopService } from './schemas.ts';
+import type { Period } from './period.ts';
+import type { TopService } from './schemas.ts';
 
 const TOP_SERVICE_COUNT = 5;
 
@@ -54,20 +55,22 @@ export async function listTopServices(
 ): Promise<TopService[]> {
   const { rows } = await sql<TopService>`
     with combinations as (
-      select services, count(*) as booking_count, sum(total_kurus) as revenue_kurus
+      -- Text compares several times faster than jsonb.
+      select services::text collate "C" as services,
+        count(*) as booking_count, sum(total_kurus) as revenue_kurus
       from bookings where ${matchPeriod(businessId, period)} and status = 'completed'
-      group by services
+      group by 1
     ), shares as (
       select item.id, c.booking_count, c.revenue_kurus * coalesce(
         item."priceKurus" / nullif(sum(item."priceKurus") over combination, 0),
         1.0 / count(*) over combination
       ) as revenue_kurus
-      from combinations c, jsonb_to_recordset(c.services) as item(id uuid, "priceKurus" numeric)
+      from combinations c, json_to_recordset(c.services::json) as item(id uuid, "priceKurus" numeric)
       window combination as (partition by c.services)
     )
     select s.id as service_id, s.name,
       sum(booking_count)::bigint as booking_count, sum(revenue_kurus)::bigint as revenue_kurus
-    from shares join services s on s.id = shares.id
+    from shares join services s on s.id = shares.id and s.business_id = ${businessId}
     group by s.id
     order by revenue_kurus desc, booking_count desc, s.sort_order
     limit ${TOP_SERVICE_COUNT}

@@ -1,22 +1,10 @@
 import { z } from 'zod';
 import { dateSchema, idSchema } from '../../http/schemas.ts';
-import { countDates } from '../../utils/local-time.ts';
+import { createPeriodSchema } from './period.ts';
 
 const MAX_PERIOD_DAYS = 366;
 
-export const periodQuerySchema = z
-  .object({ from: dateSchema, to: dateSchema })
-  .refine(({ from, to }) => from <= to, {
-    path: ['to'],
-    error: 'must not be before from',
-  })
-  .refine(({ from, to }) => countDates(from, to) <= MAX_PERIOD_DAYS, {
-    path: ['to'],
-    error: `must give a period of at most ${MAX_PERIOD_DAYS} days`,
-  });
-
-/** Inclusive business dates. */
-export type Period = z.infer<typeof periodQuerySchema>;
+export const periodQuerySchema = createPeriodSchema(MAX_PERIOD_DAYS);
 
 const dailyTotalSchema = z
   .object({ date: dateSchema, revenueKurus: z.int(), bookingCount: z.int() })

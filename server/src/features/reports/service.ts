@@ -6,8 +6,9 @@ import {
   getSchedule,
 } from '../availability/repository.ts';
 import { listClosureRanges } from '../hours/repository.ts';
+import type { Period } from './period.ts';
 import { listDayTotals, listTopServices, sumBookedMs } from './repository.ts';
-import type { Period, ReportResponse } from './schemas.ts';
+import type { ReportResponse } from './schemas.ts';
 
 export async function getReport(
   db: Database,
