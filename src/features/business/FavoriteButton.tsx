@@ -1,0 +1,75 @@
+import { useMutation } from '@tanstack/react-query';
+import Heart from 'lucide-react-native/icons/heart';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { showToast } from '@/components/toast-store';
+import { Touchable } from '@/components/Touchable';
+import { useIsOnline } from '@/hooks/use-is-online';
+import {
+  addFavorite,
+  removeFavorite,
+  type Business,
+} from '@/services/api/generated';
+import { createStyleHook } from '@/theme/create-style-hook';
+import { useAppTheme } from '@/theme/theme';
+import { MIN_TOUCH_SIZE, radius } from '@/theme/tokens';
+
+interface FavoriteButtonProps {
+  business: Pick<Business, 'id' | 'name' | 'isFavorite'>;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function FavoriteButton({
+  business,
+  style,
+}: FavoriteButtonProps): ReactNode {
+  const styles = useStyles();
+  const { palette } = useAppTheme();
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { mutate, reset, variables, isIdle, isError, isPending } = useMutation({
+    mutationFn: (isFavorite: boolean) =>
+      (isFavorite ? addFavorite : removeFavorite)({
+        path: { businessId: business.id },
+        throwOnError: true,
+      }),
+    onSuccess: (_reply, isFavorite) =>
+      showToast(
+        t(isFavorite ? 'business.favorite.added' : 'business.favorite.removed'),
+      ),
+  });
+  // The requested value shows until the refetched business replaces it.
+  const isFavorite = isIdle || isError ? business.isFavorite : variables;
+  useEffect(() => reset(), [reset, business.id, business.isFavorite]);
+
+  const heartColor = palette.tones.red.strong;
+  const outlineColor = isOnline ? palette.text : palette.borderStrong;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={t('business.favorite.label', { name: business.name })}
+      aria-checked={isFavorite}
+      disabled={!isOnline || isPending}
+      onPress={() => mutate(!isFavorite)}
+      style={[styles.button, style]}
+    >
+      <Heart
+        size={22}
+        color={isFavorite ? heartColor : outlineColor}
+        fill={isFavorite ? heartColor : 'none'}
+      />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(({ palette }) => ({
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    backgroundColor: palette.surface,
+  },
+}));
