@@ -1,7 +1,15 @@
 import { expect } from 'vitest';
 import { signInTestUser } from '../../test/factories.ts';
 import { test } from '../../test/fixtures.ts';
-import { MONDAY, SUNDAY, TUESDAY } from '../../test/time.ts';
+import {
+  FRIDAY,
+  MONDAY,
+  SATURDAY,
+  SUNDAY,
+  THURSDAY,
+  TUESDAY,
+  WEDNESDAY,
+} from '../../test/time.ts';
 import { DEMO_LOGINS, seedDemoData } from './seed.ts';
 
 async function signInAs(server, role) {
@@ -97,6 +105,10 @@ test('no customer is over the limit of three future bookings', async ({
 test.for([
   [MONDAY, '00:30'],
   [TUESDAY, '12:00'],
+  [WEDNESDAY, '06:00'],
+  [THURSDAY, '18:45'],
+  [FRIDAY, '13:10'],
+  [SATURDAY, '21:20'],
   [SUNDAY, '23:30'],
 ])(
   'seeded on %s at %s, the barbershop has a busy day and months of history',
