@@ -13,6 +13,7 @@ async function createStoredSession(user, panelBusinessId) {
     user: body,
     side: panelBusinessId ? 'panel' : 'customer',
     panelBusinessId: panelBusinessId ?? null,
+    pushChoice: 'postponed',
   };
 }
 
@@ -43,23 +44,34 @@ export const test = baseTest.extend({
   openApp: async ({ browser, server }, use) => {
     const pages = [];
     const pageErrors = [];
-    await use(async ({ user, business, path = '/', contextOptions } = {}) => {
-      const context = await browser.newContext(contextOptions);
-      const session = user && (await createStoredSession(user, business?.id));
-      await context.clock.setSystemTime(server.clock.now());
-      await context.addInitScript(seedLocalStorage, {
-        devApiUrl: server.url,
-        ...(session && {
-          session: JSON.stringify(session),
-          locale: session.user.locale,
-        }),
-      });
-      const page = await context.newPage();
-      page.on('pageerror', (error) => pageErrors.push(error.stack));
-      pages.push(page);
-      await page.goto(path);
-      return page;
-    });
+    await use(
+      async ({
+        user,
+        business,
+        path = '/',
+        contextOptions,
+        session: sessionOverrides,
+      } = {}) => {
+        const context = await browser.newContext(contextOptions);
+        const session = user && {
+          ...(await createStoredSession(user, business?.id)),
+          ...sessionOverrides,
+        };
+        await context.clock.setSystemTime(server.clock.now());
+        await context.addInitScript(seedLocalStorage, {
+          devApiUrl: server.url,
+          ...(session && {
+            session: JSON.stringify(session),
+            locale: session.user.locale,
+          }),
+        });
+        const page = await context.newPage();
+        page.on('pageerror', (error) => pageErrors.push(error.stack));
+        pages.push(page);
+        await page.goto(path);
+        return page;
+      },
+    );
     for (const page of pages) {
       await expectNoSeriousViolations(page, page.url());
       await page.context().close();
