@@ -1,0 +1,67 @@
+import { execFile, execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { rmSync } from 'node:fs';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { onTestFinished } from 'vitest';
+
+function readCommandOutput(command, ...args) {
+  return execFileSync(command, args, { encoding: 'utf8' }).trim();
+}
+
+async function findFreePort() {
+  const listener = createServer().listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  const { port } = listener.address();
+  await once(listener.close(), 'close');
+  return port;
+}
+
+/** A throwaway cluster, so that a test can restart PostgreSQL without touching the one in DATABASE_URL. */
+export async function startPostgresCluster() {
+  const binDirectory = readCommandOutput('pg_config', '--bindir');
+  const port = await findFreePort();
+  const dataDirectory = join(tmpdir(), `sirasende-cluster-${port}`);
+  // PostgreSQL refuses to run as root.
+  const uid =
+    process.getuid() === 0
+      ? Number(readCommandOutput('id', '-u', 'postgres'))
+      : undefined;
+  const runProgram = (name, ...args) =>
+    promisify(execFile)(
+      join(binDirectory, name),
+      ['--pgdata', dataDirectory, ...args],
+      { uid, cwd: tmpdir() },
+    );
+  const controlCluster = (...args) =>
+    runProgram(
+      'pg_ctl',
+      '--wait',
+      '--log',
+      join(dataDirectory, 'server.log'),
+      '--options',
+      `-p ${port} -h 127.0.0.1 -k ''`,
+      ...args,
+    );
+
+  await runProgram(
+    'initdb',
+    '--auth=trust',
+    '--username=postgres',
+    '--encoding=UTF8',
+    '--locale=C',
+    '--no-sync',
+  );
+  await controlCluster('start');
+  onTestFinished(async () => {
+    await controlCluster('stop', '--mode=immediate');
+    rmSync(dataDirectory, { recursive: true });
+  });
+  return {
+    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    /** Stops without a checkpoint, as a crash does, and recovers from the WAL. */
+    crashAndRestart: () => controlCluster('restart', '--mode=immediate'),
+  };
+}
