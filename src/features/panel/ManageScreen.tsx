@@ -1,11 +1,58 @@
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '@/components/Callout';
+import { IconTile } from '@/components/IconTile';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
 import { TabHeader } from '@/components/TabHeader';
+import { BusinessCard } from './BusinessCard';
+import { CustomerSideRow } from './CustomerSideRow';
+import { LeaveBusinessButton } from './LeaveBusinessButton';
+import { listMenuItems } from './menu-items';
+import { usePanel } from './panel-context';
 
 export function ManageScreen(): ReactNode {
+  const { t } = useTranslation();
+  const panel = usePanel();
+  const menuItems = listMenuItems(panel);
+
   return (
-    <Screen>
-      <TabHeader title="ManageScreen" />
+    <Screen isTab>
+      <TabHeader title={t('common.tabs.business')} />
+      <ScrollContent>
+        <BusinessCard />
+        {menuItems.length > 0 ? (
+          <ListGroup>
+            {menuItems.map(({ name, icon, tone }) => (
+              <ListRow
+                key={name}
+                title={t(`panelMenu.${name}`)}
+                subtitle={
+                  name === 'catalog'
+                    ? t(`panelMenu.catalogHint.${panel.businessType}`)
+                    : t(`panelMenu.${name}Hint`)
+                }
+                leading={<IconTile icon={icon} tone={tone} />}
+                onPress={() => router.push(`/${name}`)}
+              />
+            ))}
+          </ListGroup>
+        ) : (
+          <Callout
+            icon={Lock}
+            tone="neutral"
+            message={t('panelMenu.limitedAccess')}
+          />
+        )}
+        <ListGroup>
+          <CustomerSideRow />
+        </ListGroup>
+        {!panel.isOwner && <LeaveBusinessButton />}
+      </ScrollContent>
     </Screen>
   );
 }

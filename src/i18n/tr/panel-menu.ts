@@ -1,1 +1,30 @@
-export const panelMenu = {};
+export const panelMenu = {
+  switcherLabel: 'İşletme değiştir: {{businessName}}',
+  switcherTitle: 'İşletmelerin',
+  owner: 'İşletme sahibi',
+  member: 'Ekip üyesi',
+  catalog: 'Katalog',
+  catalogHint: {
+    barber: 'Berberler, hizmetler ve fiyatlar',
+    pitch: 'Sahalar, süreler ve fiyatlar',
+  },
+  hours: 'Çalışma saatleri',
+  hoursHint: 'Haftalık saatler ve tatiller',
+  series: 'Abonelikler',
+  seriesHint: 'Her hafta tekrarlanan randevular',
+  notify: 'Duyuru gönder',
+  notifyHint: 'Müşterilerine bildirim yolla',
+  members: 'Ekip',
+  membersHint: 'Davetler ve yetkiler',
+  settings: 'Ayarlar',
+  settingsHint: 'Bilgiler, fotoğraf ve iptal süresi',
+  limitedAccess:
+    'Yalnızca yetkin olan ekranları görüyorsun. Fazlası için işletme sahibiyle konuş.',
+  customerSide: 'Müşteri tarafına geç',
+  leave: 'İşletmeden ayrıl',
+  leaveTitle: 'İşletmeden ayrılmak istiyor musun?',
+  leaveMessage:
+    '{{businessName}} panelini artık açamazsın. Geri dönmek için yeni bir davet gerekir.',
+  leaveConfirm: 'Ayrıl',
+  left: 'İşletmeden ayrıldın',
+};
