@@ -5,10 +5,14 @@ import Compass from 'lucide-react-native/icons/compass';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUnreadCount } from '@/features/notices/use-unread-count';
 import { createTabOptions, useTabBarOptions } from './tab-options';
+
+const MAX_BADGE_COUNT = 99;
 
 export function CustomerTabs(): ReactNode {
   const { t } = useTranslation();
+  const unreadCount = useUnreadCount();
   return (
     <Tabs screenOptions={useTabBarOptions()}>
       <Tabs.Screen
@@ -21,7 +25,18 @@ export function CustomerTabs(): ReactNode {
       />
       <Tabs.Screen
         name="notices"
-        options={createTabOptions(t('common.tabs.notices'), Bell)}
+        options={{
+          ...createTabOptions(t('common.tabs.notices'), Bell),
+          ...(unreadCount > 0 && {
+            tabBarBadge:
+              unreadCount > MAX_BADGE_COUNT
+                ? `${MAX_BADGE_COUNT}+`
+                : unreadCount,
+            tabBarAccessibilityLabel: t('notices.tabWithUnread', {
+              unreadCount,
+            }),
+          }),
+        }}
       />
       <Tabs.Screen
         name="profile"

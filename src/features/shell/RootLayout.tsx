@@ -1,12 +1,14 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack, useSegments } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { ConfirmationHost } from '@/components/ConfirmationHost';
 import { ToastHost } from '@/components/ToastHost';
+import { PushHost } from '@/features/push/PushHost';
+import { startConnectivityMonitor } from '@/services/api/connectivity';
 import { queryClient } from '@/services/api/query-client';
 import {
   useCurrentUser,
@@ -14,11 +16,16 @@ import {
 } from '@/services/session/session-store';
 import { AppThemeProvider } from '@/theme/AppThemeProvider';
 import { SessionEffects } from './SessionEffects';
+import { usePendingLink } from './use-pending-link';
 
 export function RootLayout(): ReactNode {
   const isSignedIn = useIsSignedIn();
   const hasName = useCurrentUser().name !== '';
+  const hasAccess = isSignedIn && hasName;
   const side = useSegments()[0] === '(panel)' ? 'panel' : 'customer';
+
+  useEffect(() => startConnectivityMonitor(), []);
+  usePendingLink(hasAccess);
 
   return (
     <GestureHandlerRootView>
@@ -29,7 +36,7 @@ export function RootLayout(): ReactNode {
             {/* Sheets and dialogs open in this host, below the toast. */}
             <Portal.Host>
               <Stack screenOptions={{ headerShown: false }}>
-                <Stack.Protected guard={isSignedIn && hasName}>
+                <Stack.Protected guard={hasAccess}>
                   <Stack.Screen
                     name="(customer)"
                     options={{ animation: 'fade' }}
@@ -48,6 +55,7 @@ export function RootLayout(): ReactNode {
                 </Stack.Protected>
               </Stack>
               {isSignedIn && <SessionEffects />}
+              {hasAccess && <PushHost />}
               <ConfirmationHost />
             </Portal.Host>
             <ToastHost />

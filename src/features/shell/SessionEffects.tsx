@@ -1,21 +1,34 @@
-import { useQuery } from '@tanstack/react-query';
+import { useSegments } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { i18n } from '@/i18n';
-import { getMeOptions } from '@/services/api/generated/@tanstack/react-query.gen';
-import { queryClient } from '@/services/api/query-client';
-import { updateSessionUser } from '@/services/session/session-store';
+import { startQueryPersistence } from '@/services/api/query-persistence';
+import { useDeviceServices } from '@/services/device/DeviceServices';
+import {
+  useCurrentUser,
+  useSessionStore,
+} from '@/services/session/session-store';
+import { useLiveUpdates } from './use-live-updates';
+import { useUserSync } from './use-user-sync';
 
-/** Runs for as long as a user is signed in. */
+/** Runs for as long as a user is signed in. Unmounting erases that user's cache. */
 export function SessionEffects(): ReactNode {
-  const { data: user } = useQuery(getMeOptions());
+  const { cacheStorage } = useDeviceServices();
+  const userId = useCurrentUser().id;
+  const [routeGroup] = useSegments();
+
+  useUserSync();
+  useLiveUpdates();
 
   useEffect(() => {
-    if (!user) return;
-    updateSessionUser(user);
-    void i18n.changeLanguage(user.locale);
-  }, [user]);
+    const eraseCache = startQueryPersistence(cacheStorage, userId);
+    return () => void eraseCache();
+  }, [cacheStorage, userId]);
 
-  useEffect(() => () => queryClient.clear(), []);
+  // Links, pushes and the back button also change the side.
+  useEffect(() => {
+    if (routeGroup === '(panel)') useSessionStore.setState({ side: 'panel' });
+    if (routeGroup === '(customer)')
+      useSessionStore.setState({ side: 'customer' });
+  }, [routeGroup]);
 
   return null;
 }

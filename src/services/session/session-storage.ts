@@ -20,8 +20,16 @@ export async function restoreSession(): Promise<void> {
   i18n.on('languageChanged', (locale) =>
     AsyncStorage.setItem(LOCALE_KEY, locale),
   );
-  useSessionStore.subscribe(({ token, user, side, panelBusinessId }) => {
-    const session: Session = { token, user, side, panelBusinessId };
-    void AsyncStorage.setItem(SESSION_KEY, JSON.stringify(session));
-  });
+  useSessionStore.subscribe(
+    ({ token, user, side, panelBusinessId, pushChoice }) => {
+      const session: Session = {
+        token,
+        user,
+        side,
+        panelBusinessId,
+        pushChoice,
+      };
+      void AsyncStorage.setItem(SESSION_KEY, JSON.stringify(session));
+    },
+  );
 }

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { User } from '@/services/api/generated';
+import type { Membership, User } from '@/services/api/generated';
 import type { AppSide } from '@/theme/theme';
 
 export interface Session {
@@ -9,6 +9,8 @@ export interface Session {
   side: AppSide;
   /** The business that the panel shows. */
   panelBusinessId: string | null;
+  /** The user's answer, on this phone, to the push explanation. */
+  pushChoice: 'unasked' | 'postponed' | 'accepted';
 }
 
 // A placeholder user keeps screens renderable while they unmount after sign-out.
@@ -16,6 +18,7 @@ const SIGNED_OUT_SESSION: Session = {
   token: null,
   side: 'customer',
   panelBusinessId: null,
+  pushChoice: 'unasked',
   user: {
     id: '',
     phone: '',
@@ -42,6 +45,14 @@ export function useCurrentUser(): User {
 
 export function useIsSignedIn(): boolean {
   return useSessionStore((state) => state.token !== null);
+}
+
+export function findMembership(
+  businessId: string | null,
+): Membership | undefined {
+  return useSessionStore
+    .getState()
+    .user.memberships.find((item) => item.businessId === businessId);
 }
 
 export function startSession(token: string, user: User): void {

@@ -1,0 +1,58 @@
+import { onlineManager, useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useCallback } from 'react';
+import { showToast } from '@/components/toast-store';
+import { openPanel } from '@/features/panel/panel-navigation';
+import { i18n } from '@/i18n';
+import type { AgendaTarget, NoticeTarget } from '@/services/api/generated';
+import { markNoticeReadMutation } from '@/services/api/generated/@tanstack/react-query.gen';
+import type { PushData } from '@/services/device/push';
+import { findMembership } from '@/services/session/session-store';
+
+function openAgenda({ businessId, date }: AgendaTarget): void {
+  const membership = findMembership(businessId);
+  if (membership)
+    openPanel(membership, { pathname: '/agenda', params: { date } });
+  else showToast(i18n.t('errors.forbidden'), 'error');
+}
+
+function openTarget(target: NoticeTarget): void {
+  switch (target.type) {
+    case 'agenda':
+      return openAgenda(target);
+    case 'booking':
+      return router.navigate({
+        pathname: '/bookings',
+        params: { bookingId: target.bookingId },
+      });
+    case 'business':
+      return router.push(`/business/${target.businessId}`);
+    case 'slot':
+      return router.push({
+        pathname: `/book/${target.businessId}`,
+        params: {
+          serviceIds: target.serviceIds.join(','),
+          start: target.start,
+          ...(target.resourceId && { resourceId: target.resourceId }),
+        },
+      });
+  }
+}
+
+/** Returns the function that opens a notice's target and marks the notice as read. */
+export function useOpenNotice(): (
+  notice: PushData & { read?: boolean },
+) => void {
+  const { mutate: markRead } = useMutation({
+    ...markNoticeReadMutation(),
+    // A push can outlive the session of the user who received it.
+    meta: { handledErrorCodes: ['not_found'] },
+  });
+  return useCallback(
+    ({ noticeId, target, read }) => {
+      if (!read && onlineManager.isOnline()) markRead({ path: { noticeId } });
+      openTarget(target);
+    },
+    [markRead],
+  );
+}

@@ -1,0 +1,111 @@
+import { useMutation } from '@tanstack/react-query';
+import type { LucideIcon } from 'lucide-react-native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Store from 'lucide-react-native/icons/store';
+import Zap from 'lucide-react-native/icons/zap';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ChoiceRow } from '@/components/ChoiceRow';
+import { Dialog } from '@/components/Dialog';
+import { IconTile } from '@/components/IconTile';
+import { Row } from '@/components/Row';
+import { updateMe } from '@/services/api/generated';
+import { queryClient } from '@/services/api/query-client';
+import { useDeviceServices } from '@/services/device/DeviceServices';
+import {
+  updateSessionUser,
+  useCurrentUser,
+  useSessionStore,
+} from '@/services/session/session-store';
+import { PUSH_PERMISSION_QUERY_KEY } from './use-push-permission';
+
+/** Explains push and takes the separate choice about broadcasts, before the system prompt. */
+export function PushPromptDialog({ onClose }: { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { push } = useDeviceServices();
+  const isMember = useCurrentUser().memberships.length > 0;
+  const [broadcastsEnabled, setBroadcastsEnabled] = useState(false);
+
+  const enablePush = useMutation({
+    async mutationFn() {
+      const { data: user } = await updateMe({
+        body: { notificationsEnabled: true, broadcastsEnabled },
+        throwOnError: true,
+      });
+      updateSessionUser(user);
+      return push.requestPermission();
+    },
+    onSuccess(permission) {
+      queryClient.setQueryData(PUSH_PERMISSION_QUERY_KEY, permission);
+      useSessionStore.setState({ pushChoice: 'accepted' });
+      onClose();
+    },
+  });
+
+  function postponePush(): void {
+    useSessionStore.setState({ pushChoice: 'postponed' });
+    onClose();
+  }
+
+  return (
+    <Dialog
+      icon={BellRing}
+      title={t('notices.push.promptTitle')}
+      onClose={postponePush}
+      actions={
+        <>
+          <Button
+            label={t('notices.push.enable')}
+            isBusy={enablePush.isPending}
+            requiresConnection
+            onPress={enablePush.mutate}
+          />
+          <Button
+            variant="text"
+            isCompact
+            label={t('notices.push.postpone')}
+            onPress={postponePush}
+          />
+        </>
+      }
+    >
+      {isMember ? (
+        <Benefit icon={Store} text={t('notices.push.staffBenefit')} />
+      ) : (
+        <Benefit icon={AlarmClock} text={t('notices.push.reminderBenefit')} />
+      )}
+      <Benefit icon={Zap} text={t('notices.push.freedBenefit')} />
+      <Card isFlush>
+        <ChoiceRow
+          title={t('notices.push.broadcastChoice')}
+          isChecked={broadcastsEnabled}
+          onPress={() => setBroadcastsEnabled(!broadcastsEnabled)}
+        />
+      </Card>
+    </Dialog>
+  );
+}
+
+function Benefit({
+  icon,
+  text,
+}: {
+  icon: LucideIcon;
+  text: string;
+}): ReactNode {
+  return (
+    <Row>
+      <IconTile icon={icon} tone="neutral" size={32} />
+      <AppText variant="bodySmall" color="secondary" style={styles.benefitText}>
+        {text}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ benefitText: { flex: 1 } });
