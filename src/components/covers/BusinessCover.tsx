@@ -1,13 +1,36 @@
-import { LinearGradient } from 'expo-linear-gradient';
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import { brandColors } from '@/theme/palette';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { resolveApiUrl } from '@/services/api/client';
+import type { Business } from '@/services/api/generated';
+import { getCoverDesign } from './cover-design';
+import { DrawnCover } from './DrawnCover';
 
 interface BusinessCoverProps {
-  business: { id: string; type: 'barber' | 'pitch'; photoUrl: string | null };
+  business: Pick<Business, 'id' | 'type' | 'photoUrl'>;
   style: StyleProp<ViewStyle>;
 }
 
-export function BusinessCover({ style }: BusinessCoverProps): ReactNode {
-  return <LinearGradient colors={brandColors.gradient} style={style} />;
+/** The business's photo over its drawn cover, which shows while the photo is loading or unavailable. */
+export function BusinessCover({
+  business: { id, type, photoUrl },
+  style,
+}: BusinessCoverProps): ReactNode {
+  return (
+    <View aria-hidden style={[styles.cover, style]}>
+      <DrawnCover {...getCoverDesign(type, id)} />
+      {photoUrl && (
+        <Image
+          testID="business-photo"
+          alt=""
+          source={{ uri: resolveApiUrl(photoUrl) }}
+          recyclingKey={photoUrl}
+          transition={150}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ cover: { overflow: 'hidden' } });
