@@ -7,9 +7,14 @@ import {
   postBooking,
 } from './factories.ts';
 import { test } from './fixtures.ts';
-import { createAsOwner, createTestBooking } from './panel-factories.ts';
+import { createTestBooking } from './panel-factories.ts';
 import { PANEL_REQUESTS } from './panel-requests.ts';
-import { FRIDAY, SATURDAY, toInstant, TUESDAY } from './time.ts';
+import {
+  createPopulatedBusiness,
+  fillPlaceholders,
+  ID_PLACEHOLDER,
+} from './populated-business.ts';
+import { toInstant, TUESDAY } from './time.ts';
 
 const GRANTABLE_PERMISSIONS = [
   'agenda',
@@ -20,68 +25,21 @@ const GRANTABLE_PERMISSIONS = [
   'reports',
   'notify',
 ];
-const ID_PLACEHOLDER = /:(\w+Id)\b/g;
 
 const panelRoutes = routes.filter(
   ({ path, access }) =>
     path.startsWith('/panel') || !['public', 'user'].includes(access),
 );
 
-/** A business with one record of each kind, and their ids by placeholder name. */
-async function createPopulatedBusiness(server) {
-  const business = await createTestBusiness(server, {
-    services: [{ name: 'Saç kesimi', durationMin: 30, priceKurus: 25000 }],
-  });
-  const serviceId = business.services[0].id;
-  const resourceId = business.resources[0].id;
-  const customer = await createTestUser(server);
-  const { body: booking } = await postBooking(
-    customer,
-    business,
-    toInstant(TUESDAY, '10:00'),
-  ).expect(201);
-  const series = await createAsOwner(business, '/series', {
-    customerName: 'Burak Işık',
-    serviceIds: [serviceId],
-    resourceId,
-    weekday: 5,
-    startTime: '10:00',
-    endDate: FRIDAY,
-  });
-  const closure = await createAsOwner(business, '/closures', {
-    startDate: SATURDAY,
-    endDate: SATURDAY,
-  });
-  const priceRule = await createAsOwner(business, '/price-rules', {
-    serviceId,
-    weekdays: [1],
-    startTime: '17:00',
-    endTime: '19:00',
-    priceKurus: 30000,
-  });
-  const { memberId } = await createTestMember(server, business, ['agenda']);
-  const ids = {
-    businessId: business.id,
-    serviceId,
-    resourceId,
-    memberId,
-    bookingId: booking.id,
-    customerId: booking.customerId,
-    seriesId: series.id,
-    closureId: closure.id,
-    priceRuleId: priceRule.id,
-  };
-  return { ...business, ids };
-}
-
 function getRequestTemplate(route) {
   const { query = {}, body } = PANEL_REQUESTS[route.operationId];
-  return JSON.stringify({ path: route.path, query, body });
+  return { path: route.path, query, body };
 }
 
 function sendRequest(caller, route, ids) {
-  const { path, query, body } = JSON.parse(
-    getRequestTemplate(route).replace(ID_PLACEHOLDER, (_, name) => ids[name]),
+  const { path, query, body } = fillPlaceholders(
+    getRequestTemplate(route),
+    ids,
   );
   return caller.api[route.method](path).query(query).send(body);
 }
@@ -97,7 +55,9 @@ describe.for(
 )('$operationId', (route) => {
   const { access, query, body } = PANEL_REQUESTS[route.operationId];
   const permissions = Array.isArray(access) ? access : [];
-  const idNames = [...getRequestTemplate(route).matchAll(ID_PLACEHOLDER)]
+  const idNames = [
+    ...JSON.stringify(getRequestTemplate(route)).matchAll(ID_PLACEHOLDER),
+  ]
     .map(([, name]) => name)
     .filter((name) => name !== 'businessId');
 
