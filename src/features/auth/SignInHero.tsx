@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
-import { BusinessCover } from '@/components/covers/BusinessCover';
+import { signInDesigns } from '@/components/covers/cover-design';
+import { DrawnCover } from '@/components/covers/DrawnCover';
 import { Row } from '@/components/Row';
 import { Touchable } from '@/components/Touchable';
 import { brandColors } from '@/theme/palette';
@@ -47,14 +48,12 @@ export function SignInHero(): ReactNode {
       </Row>
       {hasRoomForCovers && (
         <Row>
-          <BusinessCover
-            business={{ id: 'sign-in', type: 'barber', photoUrl: null }}
-            style={[styles.cover, styles.leftCover]}
-          />
-          <BusinessCover
-            business={{ id: 'sign-in', type: 'pitch', photoUrl: null }}
-            style={[styles.cover, styles.rightCover]}
-          />
+          <View style={[styles.cover, styles.leftCover]}>
+            <DrawnCover {...signInDesigns.barber} />
+          </View>
+          <View style={[styles.cover, styles.rightCover]}>
+            <DrawnCover {...signInDesigns.pitch} />
+          </View>
         </Row>
       )}
       <AppText
