@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/Screen';
-import { TabHeader } from '@/components/TabHeader';
+import { useTranslation } from 'react-i18next';
+import { CatalogGate } from '@/features/manual-booking/CatalogGate';
+import { SeriesForm } from './SeriesForm';
 
 export function NewSeriesScreen(): ReactNode {
+  const { t } = useTranslation();
   return (
-    <Screen>
-      <TabHeader title="NewSeriesScreen" />
-    </Screen>
+    <CatalogGate title={t('series.new')}>
+      {(catalog) => <SeriesForm catalog={catalog} />}
+    </CatalogGate>
   );
 }

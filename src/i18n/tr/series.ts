@@ -1,1 +1,58 @@
-export const series = {};
+export const series = {
+  title: 'Abonelikler',
+  new: 'Yeni abonelik',
+  search: 'Müşteri ara',
+  emptyTitle: 'Henüz abonelik yok',
+  emptyHint:
+    'Her hafta aynı saatte gelenlerin yerini bir kez ayır, gerisini ajanda hatırlasın.',
+  pattern: 'Her {{weekday}} {{time}}',
+  next: 'Sıradaki: {{date}}',
+  weeklyPrice: 'Haftalık {{price}}',
+  catalogPrice: 'Liste fiyatı',
+  openEnded: 'Süresiz',
+  endsOn: 'Bitiş: {{date}}',
+  form: {
+    weekday: 'Gün',
+    time: 'Saat',
+    startDate: 'Başlangıç',
+    endDate: 'Bitiş',
+    hasEndDate: 'Belirli bir tarihe kadar',
+    price: 'Anlaşılan haftalık fiyat (₺)',
+    priceHint: 'Boş bırakırsan o haftanın liste fiyatı geçerli olur.',
+    created: 'Abonelik oluşturuldu',
+  },
+  preview: {
+    title: 'Haftalar',
+    freeWeeks: '{{freeCount}}/{{weekCount}} hafta uygun',
+    firstBooking: 'İlk randevu: {{date}}',
+    extended: 'Sonraki haftalar zamanı geldikçe eklenir.',
+    noWeeks: 'Bu tarihler arasında ayrılacak hafta yok. Tarihleri değiştir.',
+    noneFree: 'Hiçbir hafta uygun değil. Başka bir gün ya da saat seç.',
+    conflictsTitle: 'Uygun olmayan haftalar atlansın mı?',
+    conflictsConfirm: 'Atla ve kaydet',
+  },
+  conflicts: {
+    slot_taken: 'Dolu',
+    outside_hours: 'Mesai dışı',
+    in_closure: 'Kapalı',
+  },
+  weeks: 'Yaklaşan haftalar',
+  noUpcomingWeeks: 'Yaklaşan hafta yok.',
+  skip: {
+    action: 'Atla',
+    label: 'Atla: {{date}}',
+    title: 'Bu hafta atlansın mı?',
+    message:
+      'Şu randevu iptal edilir ve saat başkalarına açılır: {{date}}. Diğer haftalar değişmez.',
+    confirm: 'Haftayı atla',
+    badge: 'Atlandı',
+    done: 'Hafta atlandı',
+  },
+  end: {
+    action: 'Aboneliği bitir',
+    title: 'Abonelik bitirilsin mi?',
+    message:
+      'Yaklaşan tüm haftalar iptal edilir. Geçmiş randevular yerinde kalır.',
+    done: 'Abonelik bitirildi',
+  },
+};

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { ListRow } from '@/components/ListRow';
+import type { PanelBooking } from '@/services/api/generated';
+import { formatCustomerName, formatStart } from './labels';
+
+/** The booking as it is before a sheet changes it. */
+export function BookingSummary({
+  booking,
+}: {
+  booking: PanelBooking;
+}): ReactNode {
+  return (
+    <ListRow
+      leading={<Avatar name={booking.customerName} />}
+      title={formatCustomerName(booking.customerName, booking.customerPhone)}
+      subtitle={`${formatStart(booking.start)} · ${booking.resourceName}`}
+      style={styles.row}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 0, paddingVertical: 0 },
+});

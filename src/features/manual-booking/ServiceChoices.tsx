@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceRow } from '@/components/ChoiceRow';
+import { ListGroup } from '@/components/ListGroup';
+import { usePanel } from '@/features/panel/panel-context';
+import type { BookedService } from '@/services/api/generated';
+import { formatPrice } from '@/utils/money';
+
+interface ServiceChoicesProps {
+  services: BookedService[];
+  selectedIds: string[];
+  onChange(serviceIds: string[]): void;
+}
+
+/** Any number of a barbershop's services, or one of a pitch's. */
+export function ServiceChoices({
+  services,
+  selectedIds,
+  onChange,
+}: ServiceChoicesProps): ReactNode {
+  const { t } = useTranslation();
+  const isSingleChoice = usePanel().businessType === 'pitch';
+  const selectService = (id: string): void => {
+    if (isSingleChoice) onChange([id]);
+    else if (selectedIds.includes(id))
+      onChange(selectedIds.filter((selectedId) => selectedId !== id));
+    else onChange([...selectedIds, id]);
+  };
+  return (
+    <ListGroup>
+      {services.map(({ id, name, durationMin, priceKurus }) => (
+        <ChoiceRow
+          key={id}
+          role={isSingleChoice ? 'radio' : 'checkbox'}
+          title={name}
+          subtitle={`${t('common.duration', { minutes: durationMin })} · ${formatPrice(priceKurus)}`}
+          isChecked={selectedIds.includes(id)}
+          onPress={() => selectService(id)}
+        />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,52 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { usePanel } from '@/features/panel/panel-context';
+import type { Catalog, PanelSlotGrid, Quote } from '@/services/api/generated';
+import {
+  getCatalogOptions,
+  getPanelQuoteOptions,
+  getPanelSlotsOptions,
+} from '@/services/api/generated/@tanstack/react-query.gen';
+
+interface SelectionParams {
+  serviceIds: string[];
+  resourceId: string | undefined;
+  /** The booking that is being changed; its own time counts as free. */
+  bookingId?: string;
+}
+
+export function useCatalogQuery(): UseQueryResult<Catalog, unknown> {
+  return useQuery(getCatalogOptions({ path: usePanel().path }));
+}
+
+/** Without `resourceId`, the grid covers every qualified resource. */
+export function useSlotsQuery({
+  serviceIds,
+  ...params
+}: SelectionParams & { date: string }): UseQueryResult<PanelSlotGrid, unknown> {
+  return useQuery({
+    ...getPanelSlotsOptions({
+      path: usePanel().path,
+      query: { ...params, serviceIds: serviceIds.join() },
+    }),
+    enabled: serviceIds.length > 0,
+  });
+}
+
+/** Stays disabled until the services, the resource and the start are chosen. */
+export function useQuoteQuery({
+  serviceIds,
+  resourceId = '',
+  start = '',
+  ...params
+}: SelectionParams & {
+  start: string | undefined;
+  customerId?: string;
+}): UseQueryResult<Quote, unknown> {
+  return useQuery({
+    ...getPanelQuoteOptions({
+      path: usePanel().path,
+      query: { ...params, resourceId, start, serviceIds: serviceIds.join() },
+    }),
+    enabled: serviceIds.length > 0 && resourceId !== '' && start !== '',
+  });
+}
