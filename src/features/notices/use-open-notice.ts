@@ -9,10 +9,13 @@ import { markNoticeReadMutation } from '@/services/api/generated/@tanstack/react
 import type { PushData } from '@/services/device/push';
 import { findMembership } from '@/services/session/session-store';
 
-function openAgenda({ businessId, date }: AgendaTarget): void {
+function openAgenda({ businessId, date, bookingId }: AgendaTarget): void {
   const membership = findMembership(businessId);
   if (membership)
-    openPanel(membership, { pathname: '/agenda', params: { date } });
+    openPanel(membership, {
+      pathname: '/agenda',
+      params: { date, ...(bookingId && { bookingId }) },
+    });
   else showToast(i18n.t('errors.forbidden'), 'error');
 }
 

@@ -1,19 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
-import type { LucideIcon } from 'lucide-react-native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Store from 'lucide-react-native/icons/store';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ChoiceRow } from '@/components/ChoiceRow';
 import { Dialog } from '@/components/Dialog';
-import { IconTile } from '@/components/IconTile';
-import { Row } from '@/components/Row';
+import { IconPoint } from '@/components/IconPoint';
 import { updateMe } from '@/services/api/generated';
 import { queryClient } from '@/services/api/query-client';
 import { useDeviceServices } from '@/services/device/DeviceServices';
@@ -75,11 +71,11 @@ export function PushPromptDialog({ onClose }: { onClose(): void }): ReactNode {
       }
     >
       {isMember ? (
-        <Benefit icon={Store} text={t('notices.push.staffBenefit')} />
+        <IconPoint icon={Store} text={t('notices.push.staffBenefit')} />
       ) : (
-        <Benefit icon={AlarmClock} text={t('notices.push.reminderBenefit')} />
+        <IconPoint icon={AlarmClock} text={t('notices.push.reminderBenefit')} />
       )}
-      <Benefit icon={Zap} text={t('notices.push.freedBenefit')} />
+      <IconPoint icon={Zap} text={t('notices.push.freedBenefit')} />
       <Card isFlush>
         <ChoiceRow
           title={t('notices.push.broadcastChoice')}
@@ -90,22 +86,3 @@ export function PushPromptDialog({ onClose }: { onClose(): void }): ReactNode {
     </Dialog>
   );
 }
-
-function Benefit({
-  icon,
-  text,
-}: {
-  icon: LucideIcon;
-  text: string;
-}): ReactNode {
-  return (
-    <Row>
-      <IconTile icon={icon} tone="neutral" size={32} />
-      <AppText variant="bodySmall" color="secondary" style={styles.benefitText}>
-        {text}
-      </AppText>
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({ benefitText: { flex: 1 } });

@@ -24,7 +24,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
               hint={t('common.states.crashHint')}
               action={{
                 label: t('common.states.goHome'),
-                onPress: () => retry().then(openCustomerSide),
+                onPress: () => retry().then(() => openCustomerSide()),
               }}
             />
           </ScrollContent>

@@ -1,5 +1,6 @@
 import { useSegments } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
+import { useRevokedDataEviction } from '@/features/panel/use-revoked-data-eviction';
 import { startQueryPersistence } from '@/services/api/query-persistence';
 import { useDeviceServices } from '@/services/device/DeviceServices';
 import {
@@ -16,6 +17,7 @@ export function SessionEffects(): ReactNode {
   const [routeGroup] = useSegments();
 
   useUserSync();
+  useRevokedDataEviction();
   useLiveUpdates();
 
   useEffect(() => {
