@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import Heart from 'lucide-react-native/icons/heart';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { showToast } from '@/components/toast-store';
@@ -28,20 +28,21 @@ export function FavoriteButton({
   const { palette } = useAppTheme();
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { mutate, reset, variables, isIdle, isError, isPending } = useMutation({
+  const queryClient = useQueryClient();
+  const { mutate, variables, isPending } = useMutation({
     mutationFn: (isFavorite: boolean) =>
       (isFavorite ? addFavorite : removeFavorite)({
         path: { businessId: business.id },
-        throwOnError: true,
       }),
     onSuccess: (_reply, isFavorite) =>
       showToast(
         t(isFavorite ? 'business.favorite.added' : 'business.favorite.removed'),
       ),
+    // Stays pending until the refetch that follows every mutation has finished.
+    onSettled: () =>
+      queryClient.invalidateQueries(undefined, { cancelRefetch: false }),
   });
-  // The requested value shows until the refetched business replaces it.
-  const isFavorite = isIdle || isError ? business.isFavorite : variables;
-  useEffect(() => reset(), [reset, business.id, business.isFavorite]);
+  const isFavorite = isPending ? variables : business.isFavorite;
 
   const heartColor = palette.tones.red.strong;
   const outlineColor = isOnline ? palette.text : palette.borderStrong;

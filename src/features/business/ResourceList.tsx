@@ -41,7 +41,16 @@ export function ResourceList({ business }: { business: Business }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  resource: { width: '25%', alignItems: 'center', gap: spacing.xs },
-  name: { alignSelf: 'stretch' },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    marginHorizontal: -spacing.md,
+  },
+  resource: {
+    width: PICTURE_SIZE + 2 * spacing.md,
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  name: { alignSelf: 'stretch', paddingHorizontal: spacing.xxs },
 });

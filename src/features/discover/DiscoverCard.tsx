@@ -85,7 +85,12 @@ export const DiscoverCard = memo(function DiscoverCard({
           </Row>
         </View>
       </Card>
-      <FavoriteButton business={business} style={styles.favoriteButton} />
+      {/* The key keeps a pending change out of a recycled row. */}
+      <FavoriteButton
+        key={business.id}
+        business={business}
+        style={styles.favoriteButton}
+      />
     </View>
   );
 });

@@ -1,7 +1,9 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
+import { Chip } from '@/components/Chip';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
@@ -13,10 +15,10 @@ import { listBusinessesInfiniteOptions } from '@/services/api/generated/@tanstac
 import { cursorPagination } from '@/services/api/pagination';
 import { DiscoverCard } from './DiscoverCard';
 import { DiscoverEmptyState } from './DiscoverEmptyState';
-import { DiscoverFilters } from './DiscoverFilters';
 import { useStyles } from './DiscoverScreen.styles';
 import { DiscoverSkeleton } from './DiscoverSkeleton';
 import { LocationNotice } from './LocationNotice';
+import { TypeFilter } from './TypeFilter';
 import { useNearMe } from './use-near-me';
 
 export function DiscoverScreen(): ReactNode {
@@ -49,13 +51,24 @@ export function DiscoverScreen(): ReactNode {
 
   return (
     <Screen isTab>
-      <TabHeader title={t('common.tabs.discover')}>
+      <TabHeader
+        title={t('common.tabs.discover')}
+        trailing={
+          <Chip
+            role="checkbox"
+            icon={Navigation}
+            label={t('discover.nearMe')}
+            isSelected={nearMe.origin !== null}
+            onPress={nearMe.toggle}
+          />
+        }
+      >
         <SearchField
           placeholder={t('discover.searchPlaceholder')}
           value={searchText}
           onChangeText={setSearchText}
         />
-        <DiscoverFilters type={type} onTypeChange={setType} nearMe={nearMe} />
+        <TypeFilter type={type} onChange={setType} />
       </TabHeader>
       <PagedList
         // A change of filters or location status restarts the list at its top.

@@ -10,7 +10,7 @@ export const discover = {
   noFreeSlot: 'Boş saat yok',
   empty: {
     title: 'Henüz işletme yok',
-    hint: 'Berberin ya da halı sahan mı var? İlk ekleyen sen ol.',
+    hint: 'Berber dükkânın ya da halı sahan mı var? Listeye ilk ekleyen sen ol.',
     action: 'İşletmeni ekle',
   },
   emptyType: {
