@@ -1,1 +1,40 @@
-export const myBookings = {};
+export const myBookings = {
+  upcoming: {
+    tab: 'Yaklaşan',
+    emptyTitle: 'Yaklaşan randevun yok',
+    emptyHint: 'Bir berber ya da halı saha seç, birkaç dokunuşta yerini ayırt.',
+  },
+  past: {
+    tab: 'Geçmiş',
+    emptyTitle: 'Geçmiş randevun yok',
+    emptyHint: 'Biten ve iptal edilen randevuların burada görünür.',
+  },
+  status: {
+    completed: 'Tamamlandı',
+    cancelled: 'İptal edildi',
+    noshow: 'Gitmedin',
+  },
+  discover: 'İşletmeleri keşfet',
+  series: 'Abonelik',
+  started: 'Başladı',
+  inMinutes: '{{minutes}} dk sonra',
+  inHours: '{{hours}} saat sonra',
+  inHoursAndMinutes: '{{hours}} sa {{minutes}} dk sonra',
+  callToCancel: 'İptal için işletmeyi ara',
+  openDetails: 'Randevunun ayrıntılarını açar',
+  detailsTitle: 'Randevun',
+  reschedule: 'Değiştir',
+  bookAgain: 'Tekrar randevu al',
+  viewBusiness: 'İşletmeyi gör',
+  addToCalendar: 'Takvime ekle',
+  calendarFailed: 'Takvim açılamadı. Ayarlardan takvim iznini kontrol et.',
+  shareFailed: 'Paylaşım açılamadı.',
+  cancel: 'İptal et',
+  cancelTitle: 'Randevun iptal edilsin mi?',
+  cancelMessage: '{{business}}\n{{time}}\n\nBu saat hemen başkalarına açılır.',
+  cancelSeriesMessage:
+    '{{business}}\n{{time}}\n\nYalnızca bu hafta iptal olur, aboneliğin sürer.',
+  cancelConfirm: 'Randevuyu iptal et',
+  keep: 'Randevum kalsın',
+  cancelledToast: 'Randevun iptal edildi',
+};

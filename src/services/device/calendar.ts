@@ -8,6 +8,6 @@ export interface CalendarEvent {
 }
 
 export interface CalendarService {
-  /** Opens the system's event editor, filled in. */
+  /** Opens the system's event editor, filled in. Rejects when it needs a permission that was denied. */
   addEvent(event: CalendarEvent): Promise<void>;
 }

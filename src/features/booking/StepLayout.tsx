@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
+import { StackHeader } from '@/components/StackHeader';
+import { joinDetails } from '@/utils/join-details';
+import type { BookingFlow } from './use-booking-flow';
+
+interface StepLayoutProps {
+  flow: BookingFlow;
+  title: string;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function StepLayout({
+  flow: { business, draft, resourceName, availabilityQuery, goBack },
+  title,
+  footer,
+  children,
+}: StepLayoutProps): ReactNode {
+  const { t } = useTranslation();
+  const isTimeStep = draft.step === 'time';
+  return (
+    <Screen footer={footer} background={isTimeStep ? 'surface' : 'background'}>
+      <StackHeader
+        title={title}
+        subtitle={joinDetails(
+          business.name,
+          isTimeStep && (resourceName ?? t('booking.anyResource')),
+        )}
+        progress={{
+          step: draft.steps.indexOf(draft.step) + 1,
+          stepCount: draft.steps.length,
+        }}
+        onBack={goBack}
+      />
+      <Animated.View entering={FadeIn.duration(200)} style={styles.body}>
+        <ScrollContent
+          onRefresh={isTimeStep ? availabilityQuery.refetch : undefined}
+        >
+          {children}
+        </ScrollContent>
+      </Animated.View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ body: { flex: 1 } });

@@ -1,0 +1,107 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
+import type { SlotSelection } from '@/features/alerts/use-slot-alerts';
+import type {
+  Availability,
+  BookableResource,
+  BookedService,
+  Booking,
+  Business,
+} from '@/services/api/generated';
+import { getAvailabilityOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import { navigateBack } from '@/utils/navigation';
+import {
+  createDraft,
+  createRescheduleDraft,
+  findService,
+  listQualifiedResources,
+  type BookingDraft,
+  type BookingParams,
+} from './booking-draft';
+
+export interface BookingFlow {
+  business: Business;
+  /** Set when the flow reschedules a booking. */
+  movedBooking?: Booking;
+  draft: BookingDraft;
+  selection: SlotSelection;
+  services: BookedService[];
+  qualifiedResources: BookableResource[];
+  /** Undefined when any of several resources may serve. */
+  resourceName?: string;
+  availabilityQuery: UseQueryResult<Availability, unknown>;
+  updateDraft(changes: Partial<BookingDraft>): void;
+  goForward(): void;
+  goBack(): void;
+}
+
+/** The choices made so far, the availability for them, and the way through the steps. */
+export function useBookingFlow(
+  business: Business,
+  params: BookingParams,
+  movedBooking?: Booking,
+): BookingFlow {
+  const [draft, setDraft] = useState(() =>
+    movedBooking
+      ? createRescheduleDraft(movedBooking)
+      : createDraft(business, params),
+  );
+  const updateDraft = useCallback(
+    (changes: Partial<BookingDraft>) =>
+      setDraft((previous) => ({ ...previous, ...changes })),
+    [],
+  );
+
+  const { serviceIds, step } = draft;
+  const services =
+    movedBooking?.services ??
+    serviceIds.flatMap((id) => findService(business, id) ?? []);
+  const qualifiedResources = listQualifiedResources(business, serviceIds);
+  const soleResource =
+    qualifiedResources.length === 1 ? qualifiedResources[0] : undefined;
+  const resourceId = draft.resourceId ?? soleResource?.id ?? null;
+  const resourceName =
+    resourceId === movedBooking?.resourceId
+      ? movedBooking.resourceName
+      : business.resources.find(({ id }) => id === resourceId)?.name;
+
+  const availabilityQuery = useQuery({
+    ...getAvailabilityOptions({
+      path: { businessId: business.id },
+      query: {
+        serviceIds: serviceIds.join(','),
+        resourceId: resourceId ?? undefined,
+        bookingId: movedBooking?.id,
+      },
+    }),
+    enabled: step === 'time' || step === 'summary',
+  });
+
+  const reachableSteps = draft.steps.filter(
+    (candidate) =>
+      candidate !== 'resource' || candidate === step || !soleResource,
+  );
+  const stepIndex = reachableSteps.indexOf(step);
+
+  return {
+    business,
+    movedBooking,
+    draft,
+    selection: {
+      businessId: business.id,
+      serviceIds,
+      resourceId,
+      durationMin: services.reduce((sum, item) => sum + item.durationMin, 0),
+    },
+    services,
+    qualifiedResources,
+    resourceName,
+    availabilityQuery,
+    updateDraft,
+    goForward: () => updateDraft({ step: reachableSteps[stepIndex + 1] }),
+    goBack: () =>
+      stepIndex > 0
+        ? updateDraft({ step: reachableSteps[stepIndex - 1] })
+        : navigateBack(),
+  };
+}

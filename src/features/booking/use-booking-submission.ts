@@ -1,0 +1,78 @@
+import { useMutation } from '@tanstack/react-query';
+import { isAxiosError } from 'axios';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { getErrorCode } from '@/services/api/errors';
+import {
+  createBooking,
+  rescheduleBooking,
+  type Booking,
+  type ErrorCode,
+  type Slot,
+} from '@/services/api/generated';
+import { playErrorHaptic } from '@/utils/haptics';
+import type { BookingFlow } from './use-booking-flow';
+
+export interface BookingSubmission {
+  isPending: boolean;
+  /** The last request may have booked the slot; only a retry tells. */
+  isOutcomeUnknown: boolean;
+  errorCode?: ErrorCode;
+  submit(slot: Slot): void;
+}
+
+const HANDLED_ERROR_CODES: ErrorCode[] = [
+  'slot_taken',
+  'slot_unavailable',
+  'price_changed',
+  'booking_limit_reached',
+  'customer_blocked',
+  'cancel_cutoff_passed',
+];
+
+/** Books or reschedules one slot. Every retry sends the same Idempotency-Key. */
+export function useBookingSubmission(
+  { selection, movedBooking, availabilityQuery }: BookingFlow,
+  onBooked: (booking: Booking) => void,
+): BookingSubmission {
+  const [idempotencyKey] = useState(randomUUID);
+  const { businessId, serviceIds, resourceId } = selection;
+
+  const sendRequest = async ({ start, totalKurus }: Slot): Promise<Booking> => {
+    const body = { start, resourceId, expectedTotalKurus: totalKurus };
+    const { data } = movedBooking
+      ? await rescheduleBooking({
+          path: { bookingId: movedBooking.id },
+          body,
+          throwOnError: true,
+        })
+      : await createBooking({
+          headers: { 'idempotency-key': idempotencyKey },
+          body: { ...body, businessId, serviceIds },
+          throwOnError: true,
+        });
+    return data;
+  };
+
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: sendRequest,
+    meta: { handledErrorCodes: HANDLED_ERROR_CODES },
+    onSuccess: onBooked,
+    // The summary reads a taken slot or a new price from the availability, so
+    // the mutation stays pending until that is current.
+    async onError(refusal) {
+      const code = getErrorCode(refusal);
+      if (!code || !HANDLED_ERROR_CODES.includes(code)) return;
+      await availabilityQuery.refetch();
+      playErrorHaptic();
+    },
+  });
+
+  return {
+    isPending,
+    isOutcomeUnknown:
+      isAxiosError(error) && (!error.response || error.response.status >= 500),
+    errorCode: getErrorCode(error),
+    submit: mutate,
+  };
+}
