@@ -1,3 +1,78 @@
 import type { agenda as source } from '../tr/agenda';
 
-export const agenda: typeof source = {};
+export const agenda: typeof source = {
+  bookingCount: '{{bookingCount}} bookings',
+  singleBooking: '1 booking',
+  noBookings: 'No bookings',
+  pickDate: 'Pick a date',
+  goToToday: 'Back to today',
+  addBooking: 'Add booking',
+  now: 'Now: {{time}}',
+  inactiveResource: 'Inactive',
+  closedRange: {
+    closure: 'Closed',
+    break: 'Break',
+    off_shift: 'Off duty',
+  },
+  closedDay: {
+    title: 'Closed on this day',
+    hint: 'Pick another day or swipe sideways.',
+  },
+  noResources: {
+    barber: 'No staff yet',
+    pitch: 'No pitches yet',
+    hint: 'Each one added to the catalog gets a column here.',
+    action: 'Open catalog',
+  },
+  source: {
+    app: 'Booked in the app',
+    manual: 'Added by staff',
+    series: 'Weekly',
+  },
+  sheet: {
+    title: 'Booking',
+    history: '{{visitCount}} visits · {{noShowCount}} missed',
+    singleVisitHistory: '1 visit · {{noShowCount}} missed',
+    firstVisit: 'First visit',
+    openCustomer: 'Opens the customer’s history',
+    blocked: 'Blocked in the app',
+    markCompleted: 'Mark completed',
+    markNoShow: 'No-show',
+    clearMark: 'Clear mark',
+    move: 'Move',
+    cancel: 'Cancel',
+    skipWeek: 'Skip this week',
+  },
+  statusChanged: {
+    confirmed: 'Mark cleared',
+    completed: 'Marked as completed',
+    noshow: 'Marked as a no-show',
+    cancelled: 'Booking cancelled',
+  },
+  cancelDialog: {
+    title: 'Cancel this booking?',
+    message:
+      '{{name}}\n{{time}}\n\nThe time becomes free. We tell the customer if they use the app.',
+    confirm: 'Cancel booking',
+  },
+  skipDialog: {
+    title: 'Skip this week?',
+    message:
+      '{{name}}\n{{time}}\n\nOnly this week’s time becomes free. The other weeks stay.',
+    confirm: 'Skip the week',
+  },
+  moveDialog: {
+    title: 'Move this booking?',
+    message: '{{name}}\nFrom: {{previous}}\nTo: {{next}}',
+  },
+  keepBooking: 'Keep booking',
+  calendar: {
+    previousWeek: 'Previous week',
+    nextWeek: 'Next week',
+    thisWeek: 'This week',
+    allResources: {
+      barber: 'Everyone',
+      pitch: 'All pitches',
+    },
+  },
+};

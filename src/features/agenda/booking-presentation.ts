@@ -1,0 +1,57 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import Phone from 'lucide-react-native/icons/phone';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import UserX from 'lucide-react-native/icons/user-x';
+import X from 'lucide-react-native/icons/x';
+import { formatCustomerName } from '@/features/manual-booking/labels';
+import { i18n } from '@/i18n';
+import type { PanelBooking } from '@/services/api/generated';
+import type { ToneName } from '@/theme/palette';
+
+interface BookingAppearance {
+  tone: ToneName;
+  icon: LucideIcon;
+}
+
+export const STATUS_APPEARANCES = {
+  confirmed: { tone: 'blue', icon: Smartphone },
+  completed: { tone: 'green', icon: Check },
+  noshow: { tone: 'red', icon: UserX },
+  cancelled: { tone: 'neutral', icon: X },
+} satisfies Record<string, BookingAppearance>;
+
+export const ORIGIN_APPEARANCES = {
+  app: STATUS_APPEARANCES.confirmed,
+  manual: { tone: 'violet', icon: Phone },
+  series: { tone: 'violet', icon: Repeat },
+} satisfies Record<string, BookingAppearance>;
+
+export function getBookingOrigin(
+  booking: PanelBooking,
+): keyof typeof ORIGIN_APPEARANCES {
+  return booking.seriesId ? 'series' : booking.source;
+}
+
+/** A confirmed booking is drawn by its origin, any other by its status. */
+export function getBookingAppearance(booking: PanelBooking): BookingAppearance {
+  return booking.status === 'confirmed'
+    ? ORIGIN_APPEARANCES[getBookingOrigin(booking)]
+    : STATUS_APPEARANCES[booking.status];
+}
+
+export function getCustomerLabel(booking: PanelBooking): string {
+  return formatCustomerName(booking.customerName, booking.customerPhone);
+}
+
+export function formatServiceNames({ services }: PanelBooking): string {
+  return services.map(({ name }) => name).join(', ');
+}
+
+// Hermes has no Intl.PluralRules, which the plural forms of i18next need.
+export function formatBookingCount(bookingCount: number): string {
+  if (bookingCount === 0) return i18n.t('agenda.noBookings');
+  if (bookingCount === 1) return i18n.t('agenda.singleBooking');
+  return i18n.t('agenda.bookingCount', { bookingCount });
+}

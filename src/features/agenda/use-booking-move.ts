@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { requestConfirmation } from '@/components/confirmation-store';
+import { showToast } from '@/components/toast-store';
+import { useBookingUpdate } from '@/features/manual-booking/use-booking-update';
+import type { PanelBooking } from '@/services/api/generated';
+import { formatTime } from '@/utils/dates';
+import { getCustomerLabel } from './booking-presentation';
+import type { AgendaSlot } from './grid/drag-target';
+
+/** Moves a dropped booking after a confirmation. Resolves once the agenda shows the result. */
+export function useBookingMove(
+  refetchAgenda: () => Promise<unknown>,
+): (booking: PanelBooking, slot: AgendaSlot) => Promise<void> {
+  const { t } = useTranslation();
+  const { updateBooking } = useBookingUpdate();
+
+  return async (booking, { resource, start }) => {
+    if (resource.id === booking.resourceId && start === booking.start) return;
+    const isConfirmed = await requestConfirmation({
+      title: t('agenda.moveDialog.title'),
+      message: t('agenda.moveDialog.message', {
+        name: getCustomerLabel(booking),
+        previous: `${formatTime(booking.start)} · ${booking.resourceName}`,
+        next: `${formatTime(start)} · ${resource.name}`,
+      }),
+      confirmLabel: t('agenda.sheet.move'),
+    });
+    if (!isConfirmed) return;
+    if (await updateBooking(booking, { start, resourceId: resource.id })) {
+      showToast(t('manualBooking.move.done'));
+      await refetchAgenda();
+    }
+  };
+}

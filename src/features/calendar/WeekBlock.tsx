@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { View, StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import {
+  getBookingAppearance,
+  getCustomerLabel,
+} from '@/features/agenda/booking-presentation';
+import type { BookingFrame } from '@/features/agenda/timeline/booking-frames';
+import { useAppTheme } from '@/theme/theme';
+
+const GAP = 1;
+const MIN_WIDTH_WITH_NAME = 32;
+const MIN_SIZE_WITH_ICON = 13;
+const LINE_HEIGHT = 12;
+
+/** A booking in the week grid: a name where it fits, else an icon, else a bar. */
+export function WeekBlock({ frame }: { frame: BookingFrame }): ReactNode {
+  const { booking, left, top, width, height } = frame;
+  const { tone, icon: Icon } = getBookingAppearance(booking);
+  const colors = useAppTheme().palette.tones[tone];
+  const hasName = width >= MIN_WIDTH_WITH_NAME && height > LINE_HEIGHT;
+  const hasIcon = hasName
+    ? height > 2 * LINE_HEIGHT + 2
+    : Math.min(width, height) >= MIN_SIZE_WITH_ICON;
+
+  return (
+    <View
+      style={[
+        styles.block,
+        hasName ? styles.named : styles.narrow,
+        {
+          left,
+          top: top + GAP,
+          width: width - GAP,
+          height: height - GAP,
+          backgroundColor: colors.soft,
+          borderColor: colors.strong,
+        },
+      ]}
+    >
+      {hasName && (
+        <AppText
+          variant="caption"
+          weight="semibold"
+          color={tone}
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={styles.name}
+        >
+          {getCustomerLabel(booking).split(' ')[0]}
+        </AppText>
+      )}
+      {hasIcon && <Icon size={9} color={colors.foreground} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { position: 'absolute', overflow: 'hidden', borderRadius: 3 },
+  named: { paddingTop: 1, paddingLeft: 2, gap: 1, borderLeftWidth: 2 },
+  narrow: { alignItems: 'center', paddingTop: 1, borderTopWidth: 2 },
+  name: { fontSize: 10, lineHeight: LINE_HEIGHT },
+});
