@@ -1,3 +1,4 @@
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppTheme, type ThemeToneName } from '@/theme/theme';
@@ -29,14 +30,18 @@ export function Avatar({
         backgroundColor: palette.tones[tone].tint,
       }}
     >
-      <AppText
-        weight="semibold"
-        color={tone}
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
-      >
-        {getInitials(name)}
-      </AppText>
+      {name ? (
+        <AppText
+          weight="semibold"
+          color={tone}
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
+        >
+          {getInitials(name)}
+        </AppText>
+      ) : (
+        <UserRound size={size / 2} color={palette.tones[tone].foreground} />
+      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { spacing } from '@/theme/tokens';
@@ -17,7 +17,7 @@ interface ScreenProps {
   background?: 'background' | 'surface';
 }
 
-/** The frame of every screen: safe areas, keyboard avoidance and the offline banner. */
+/** The frame of every screen: safe areas, the footer and the offline banner. */
 export function Screen({
   children,
   footer,
@@ -29,23 +29,23 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      enabled={!isTab}
-      keyboardVerticalOffset={-bottomInset}
-      style={[styles.fill, styles[background]]}
-    >
+    <View style={[styles.fill, styles[background]]}>
       <View
         style={[styles.fill, { paddingTop: isEdgeToEdge ? 0 : insets.top }]}
       >
         {children}
       </View>
-      <OfflineBanner />
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
-      <View
-        style={[{ height: bottomInset }, Boolean(footer) && styles.surface]}
-      />
-    </KeyboardAvoidingView>
+      <KeyboardStickyView
+        enabled={Boolean(footer)}
+        offset={{ opened: bottomInset }}
+      >
+        <OfflineBanner />
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        <View
+          style={[{ height: bottomInset }, Boolean(footer) && styles.surface]}
+        />
+      </KeyboardStickyView>
+    </View>
   );
 }
 

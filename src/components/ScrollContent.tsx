@@ -1,10 +1,9 @@
 import type { ReactNode, Ref } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import {
-  ScrollView,
-  StyleSheet,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { spacing } from '@/theme/tokens';
 
@@ -13,8 +12,11 @@ interface ScrollContentProps {
   /** Enables pull to refresh. */
   onRefresh?(): Promise<unknown>;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<ScrollView>;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
 }
+
+/** Room between the focused field and the keyboard, for the field's error and a button. */
+export const KEYBOARD_CLEARANCE = 130;
 
 export const contentStyles = StyleSheet.create({
   padded: {
@@ -33,7 +35,8 @@ export function ScrollContent({
   ref,
 }: ScrollContentProps): ReactNode {
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
       ref={ref}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
@@ -45,6 +48,6 @@ export function ScrollContent({
       ]}
     >
       {children}
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }

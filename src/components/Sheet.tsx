@@ -4,15 +4,17 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetFooterProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, use, createContext, type ReactNode } from 'react';
+import { useEffect, useRef, use, createContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, StyleSheet, Pressable, Keyboard } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useScrollToFocusedInput } from '@/hooks/use-scroll-to-focused-input';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { spacing, radius } from '@/theme/tokens';
 import { AppText } from './AppText';
@@ -50,6 +52,9 @@ export function Sheet({
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
+  useScrollToFocusedInput(scrollRef, contentRef);
 
   const requestClose = async (): Promise<void> => {
     if (hasUnsavedChanges && !(await confirmDiscard())) return;
@@ -85,13 +90,14 @@ export function Sheet({
               style={styles.sheet}
             >
               <BottomSheetScrollView
+                ref={scrollRef}
                 keyboardShouldPersistTaps="handled"
                 enableFooterMarginAdjustment={Boolean(footer)}
                 contentContainerStyle={{
                   paddingBottom: spacing.lg + (footer ? 0 : insets.bottom),
                 }}
               >
-                <View style={styles.content}>
+                <View ref={contentRef} style={styles.content}>
                   {header ?? (
                     <Row>
                       <AppText

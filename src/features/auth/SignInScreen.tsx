@@ -2,15 +2,17 @@ import { useMutation } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { getCountryCallingCode, type CountryCode } from 'libphonenumber-js/min';
-import { useState, useRef, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View, ScrollView } from 'react-native';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { CountrySheet } from '@/components/CountrySheet';
 import { FormTextField } from '@/components/FormTextField';
 import { Screen } from '@/components/Screen';
+import { KEYBOARD_CLEARANCE } from '@/components/ScrollContent';
 import { SelectField } from '@/components/SelectField';
 import { Touchable } from '@/components/Touchable';
 import { getLocale } from '@/i18n';
@@ -30,7 +32,6 @@ export function SignInScreen(): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const scrollRef = useRef<ScrollView>(null);
   const [country, setCountry] = useState<CountryCode>(DEFAULT_COUNTRY);
   const [isCountrySheetOpen, setIsCountrySheetOpen] = useState(false);
   const form = useForm({ defaultValues: { phone: '' } });
@@ -72,12 +73,10 @@ export function SignInScreen(): ReactNode {
   return (
     <Screen isEdgeToEdge background="surface">
       {isFocused && <StatusBar style="light" />}
-      <ScrollView
-        ref={scrollRef}
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
         bounces={false}
         keyboardShouldPersistTaps="handled"
-        // Keeps the field and its button in view as the keyboard takes up space.
-        onLayout={() => scrollRef.current?.scrollToEnd({ animated: false })}
       >
         <SignInHero />
         <View style={styles.form}>
@@ -131,7 +130,7 @@ export function SignInScreen(): ReactNode {
             </AppText>
           </Touchable>
         </View>
-      </ScrollView>
+      </KeyboardAwareScrollView>
       {isCountrySheetOpen && (
         <CountrySheet
           selectedCountry={country}
