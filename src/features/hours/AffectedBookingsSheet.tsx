@@ -8,13 +8,18 @@ import { Callout } from '@/components/Callout';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
-import type { AffectedBooking, OnAffected } from '@/services/api/generated';
+import type {
+  AffectedBooking,
+  CreateClosureData,
+} from '@/services/api/generated';
 import { formatDateTime } from '@/utils/dates';
+
+export type AffectedBookingsQuery = CreateClosureData['query'];
 
 interface AffectedBookingsSheetProps {
   bookings: AffectedBooking[];
   canKeep: boolean;
-  onChoose(onAffected: OnAffected): void;
+  onChoose(query: AffectedBookingsQuery): void;
   onClose(): void;
 }
 
@@ -39,14 +44,14 @@ export function AffectedBookingsSheet({
             <Button
               label={t('hours.affected.keep')}
               requiresConnection
-              onPress={() => onChoose('keep')}
+              onPress={() => onChoose({ onAffected: 'keep' })}
             />
           )}
           <Button
             label={t('hours.affected.cancel')}
             variant="destructive"
             requiresConnection
-            onPress={() => onChoose('cancel')}
+            onPress={() => onChoose({ onAffected: 'cancel' })}
           />
         </>
       }

@@ -1,11 +1,84 @@
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EditorActions } from '@/components/EditorActions';
+import { EmptyState } from '@/components/EmptyState';
+import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
-import { TabHeader } from '@/components/TabHeader';
+import { ScrollContent } from '@/components/ScrollContent';
+import { StackHeader } from '@/components/StackHeader';
+import { showToast } from '@/components/toast-store';
+import { usePanel } from '@/features/panel/panel-context';
+import {
+  getCatalogOptions,
+  setResourceHoursMutation,
+} from '@/services/api/generated/@tanstack/react-query.gen';
+import { navigateBack } from '@/utils/navigation';
+import { checkWeeklyHours } from './check-weekly-hours';
+import { ResourceHoursEditor, type ResourceHours } from './ResourceHoursEditor';
+import { useAffectedBookings } from './use-affected-bookings';
+import { useDraft } from './use-draft';
 
 export function ResourceHoursScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { path } = usePanel();
+  const { resourceId } = useLocalSearchParams<{ resourceId: string }>();
+  const catalogQuery = useQuery(getCatalogOptions({ path }));
+  const resource = catalogQuery.data?.resources.find(
+    ({ id }) => id === resourceId,
+  );
+  const draft = useDraft<ResourceHours>(
+    resource && { weeklyHours: resource.weeklyHours, breaks: resource.breaks },
+  );
+  const saveHours = useAffectedBookings({
+    ...setResourceHoursMutation(),
+    async onSuccess() {
+      await catalogQuery.refetch();
+      draft.clear();
+      showToast(t('hours.saved'));
+    },
+  });
+  const submit = (): void => {
+    if (draft.value && checkWeeklyHours(draft.value.weeklyHours ?? []))
+      saveHours.mutate({ path: { ...path, resourceId }, body: draft.value });
+  };
+
   return (
-    <Screen>
-      <TabHeader title="ResourceHoursScreen" />
+    <Screen
+      footer={
+        draft.hasChanges && (
+          <EditorActions onSave={submit} isSaving={saveHours.isPending} />
+        )
+      }
+    >
+      <StackHeader
+        title={resource?.name ?? t('hours.title')}
+        subtitle={resource && t('hours.title')}
+      />
+      <ScrollContent onRefresh={catalogQuery.refetch}>
+        <QueryContent query={catalogQuery}>
+          {(catalog) =>
+            draft.value ? (
+              <ResourceHoursEditor
+                value={draft.value}
+                businessHours={catalog.weeklyHours}
+                onChange={draft.setValue}
+              />
+            ) : (
+              <EmptyState
+                icon={SearchX}
+                tone="neutral"
+                title={t('common.states.notFoundTitle')}
+                hint={t('errors.not_found')}
+                action={{ label: t('common.back'), onPress: navigateBack }}
+              />
+            )
+          }
+        </QueryContent>
+      </ScrollContent>
+      {saveHours.affectedBookingsSheet}
     </Screen>
   );
 }

@@ -1,8 +1,10 @@
 import { useMutation, type UseMutationOptions } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { getErrorBody } from '@/services/api/errors';
-import type { OnAffected } from '@/services/api/generated';
-import { AffectedBookingsSheet } from './AffectedBookingsSheet';
+import {
+  AffectedBookingsSheet,
+  type AffectedBookingsQuery,
+} from './AffectedBookingsSheet';
 
 interface ScheduleMutation<Variables> {
   mutate(variables: Variables): void;
@@ -19,7 +21,7 @@ interface ScheduleMutation<Variables> {
 export function useAffectedBookings<
   Data,
   Failure,
-  Variables extends { query?: { onAffected?: OnAffected } },
+  Variables extends { query?: AffectedBookingsQuery },
 >(
   options: UseMutationOptions<Data, Failure, Variables>,
   { canKeep = true } = {},
@@ -36,9 +38,7 @@ export function useAffectedBookings<
       <AffectedBookingsSheet
         bookings={bookings}
         canKeep={canKeep}
-        onChoose={(onAffected) =>
-          mutate({ ...variables, query: { onAffected } })
-        }
+        onChoose={(query) => mutate({ ...variables, query })}
         onClose={reset}
       />
     ),

@@ -1,3 +1,74 @@
 import type { catalog as source } from '../tr/catalog';
 
-export const catalog: typeof source = {};
+export const catalog: typeof source = {
+  title: 'Catalog',
+  deleted: 'Deleted',
+  deleteTitle: 'Delete this?',
+  deleteMessage:
+    '“{{name}}” can no longer be booked. Past bookings and reports stay as they are.',
+  reorder: {
+    title: 'Reorder',
+    moveUp: 'Move {{name}} up',
+    moveDown: 'Move {{name}} down',
+  },
+  services: {
+    title: 'Services',
+    search: 'Search services',
+    add: 'Add a service',
+    edit: 'Edit service',
+    emptyTitle: 'No services yet',
+    emptyHint: 'Add at least one service so that customers can book.',
+    reorderHint: 'Customers see the services in this order.',
+    name: 'Service name',
+    duration: 'Duration (min)',
+    durationInvalid: 'Enter minutes from {{min}} to {{max}}.',
+    price: 'Price (₺)',
+    unbookable: 'Not bookable',
+  },
+  resources: {
+    active: 'Open for bookings',
+    activeHint: 'No new bookings while this is off.',
+    inactive: 'Inactive',
+    allServices: 'All services',
+    noServices: 'No services chosen',
+    barber: {
+      title: 'Barbers',
+      search: 'Search barbers',
+      add: 'Add a barber',
+      edit: 'Edit barber',
+      name: "Barber's name",
+      emptyTitle: 'No barbers yet',
+      emptyHint: 'Add at least one barber so that customers can book.',
+      reorderHint:
+        'A customer with no preference gets the first free barber in this order.',
+      performers: 'Who performs it?',
+      services: 'Services they perform',
+      all: 'All barbers',
+    },
+    pitch: {
+      title: 'Pitches',
+      search: 'Search pitches',
+      add: 'Add a pitch',
+      edit: 'Edit pitch',
+      name: 'Pitch name',
+      emptyTitle: 'No pitches yet',
+      emptyHint: 'Add at least one pitch so that customers can book.',
+      reorderHint: 'Customers and the agenda see the pitches in this order.',
+      performers: 'On which pitches?',
+      services: 'Services on this pitch',
+      all: 'All pitches',
+    },
+  },
+  priceRules: {
+    title: 'Special prices',
+    hint: 'Replaces the regular price for bookings that start in this period.',
+    badge: 'Special prices: {{ruleCount}}',
+    add: 'Add a special price',
+    edit: 'Edit special price',
+    basePrice: 'Regular price: {{price}}',
+    evening: 'Evenings',
+    weekdayEvening: 'Weekday evenings',
+    deleteMessage:
+      'The regular price will apply in this period. Existing bookings do not change.',
+  },
+};

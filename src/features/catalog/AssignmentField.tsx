@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { Chip } from '@/components/Chip';
+import { ChipField } from '@/features/hours/ChipField';
+import { toggleItem } from '@/features/hours/toggle-item';
+
+export interface Assignment {
+  options: { id: string; name: string }[];
+  selectedIds: string[];
+}
+
+interface AssignmentFieldProps extends Assignment {
+  label: string;
+  onChange(selectedIds: string[]): void;
+}
+
+/** Chooses the resources of a service, or the services of a resource. */
+export function AssignmentField({
+  label,
+  options,
+  selectedIds,
+  onChange,
+}: AssignmentFieldProps): ReactNode {
+  if (options.length === 0) return null;
+  return (
+    <ChipField label={label}>
+      {options.map(({ id, name }) => (
+        <Chip
+          key={id}
+          role="checkbox"
+          label={name}
+          isSelected={selectedIds.includes(id)}
+          onPress={() => onChange(toggleItem(selectedIds, id))}
+        />
+      ))}
+    </ChipField>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Field, type FieldProps } from '@/components/Field';
+import { Row } from '@/components/Row';
+
+interface ChipFieldProps extends FieldProps {
+  children: ReactNode;
+}
+
+/** A form field whose chips wrap onto further lines. */
+export function ChipField({ children, ...props }: ChipFieldProps): ReactNode {
+  return (
+    <Field {...props}>
+      <Row role="group" aria-label={props.label} gap="sm" style={styles.chips}>
+        {children}
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { flexWrap: 'wrap' } });

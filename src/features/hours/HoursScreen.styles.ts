@@ -1,0 +1,6 @@
+import { createStyleHook } from '@/theme/create-style-hook';
+import { spacing } from '@/theme/tokens';
+
+export const useStyles = createStyleHook(() => ({
+  tabs: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/Chip';
+import { formatWeekday, WEEKDAYS } from '@/utils/dates';
+import { ChipField } from './ChipField';
+import { TimeRangeFields } from './TimeRangeFields';
+import { toggleItem } from './toggle-item';
+import type { WeeklyPeriod } from './weekly-period';
+
+interface WeeklyPeriodFieldsProps {
+  value: WeeklyPeriod;
+  onChange(period: WeeklyPeriod): void;
+  error?: string;
+}
+
+export function WeeklyPeriodFields({
+  value,
+  onChange,
+  error,
+}: WeeklyPeriodFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const hasWeekdays = value.weekdays.length > 0;
+  return (
+    <>
+      <ChipField
+        label={t('hours.weekdays.label')}
+        error={hasWeekdays ? undefined : error}
+      >
+        {WEEKDAYS.map((day) => (
+          <Chip
+            key={day}
+            role="checkbox"
+            label={formatWeekday(day, 'weekdayShort')}
+            aria-label={formatWeekday(day)}
+            isSelected={value.weekdays.includes(day)}
+            onPress={() =>
+              onChange({ ...value, weekdays: toggleItem(value.weekdays, day) })
+            }
+          />
+        ))}
+      </ChipField>
+      <TimeRangeFields
+        value={value}
+        onChange={(range) => onChange({ ...value, ...range })}
+        error={hasWeekdays ? error : undefined}
+      />
+    </>
+  );
+}
