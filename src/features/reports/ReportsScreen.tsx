@@ -1,11 +1,96 @@
-import type { ReactNode } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { DatePickerSheet, type DateRange } from '@/components/DatePickerSheet';
+import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
 import { TabHeader } from '@/components/TabHeader';
+import { showToast } from '@/components/toast-store';
+import { usePanel } from '@/features/panel/panel-context';
+import { useNow } from '@/hooks/use-now';
+import { getReportOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import { formatDateRange, getLocalDate } from '@/utils/dates';
+import {
+  getPresetRange,
+  isPeriodTooLong,
+  MAX_PERIOD_DAYS,
+  PRESETS,
+  type Preset,
+} from './periods';
+import { ReportContent } from './ReportContent';
+import { ReportSkeleton } from './ReportSkeleton';
 
 export function ReportsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { path } = usePanel();
+  const today = getLocalDate(useNow());
+  const [period, setPeriod] = useState<Preset | DateRange>('last7Days');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isCustom = typeof period !== 'string';
+  const range = isCustom ? period : getPresetRange(period, today);
+  const reportQuery = useQuery(getReportOptions({ path, query: range }));
+
+  const selectCustomRange = (customRange: DateRange): void => {
+    if (isPeriodTooLong(customRange)) {
+      showToast(t('reports.rangeTooLong', { max: MAX_PERIOD_DAYS }), 'error');
+    } else {
+      setPeriod(customRange);
+    }
+  };
+
   return (
-    <Screen>
-      <TabHeader title="ReportsScreen" />
+    <Screen isTab>
+      <TabHeader
+        title={t('common.tabs.reports')}
+        trailing={
+          <Button
+            variant="tonal"
+            isCompact
+            icon={Calendar}
+            label={t('reports.customRange')}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        }
+      >
+        <ChipRow>
+          {isCustom && (
+            <Chip
+              label={formatDateRange(range.from, range.to)}
+              isSelected
+              onPress={() => setIsPickerOpen(true)}
+            />
+          )}
+          {PRESETS.map((preset) => (
+            <Chip
+              key={preset}
+              label={t(`reports.presets.${preset}`)}
+              isSelected={preset === period}
+              onPress={() => setPeriod(preset)}
+            />
+          ))}
+        </ChipRow>
+      </TabHeader>
+      <ScrollContent onRefresh={reportQuery.refetch}>
+        <QueryContent query={reportQuery} skeleton={<ReportSkeleton />}>
+          {(report) => (
+            <ReportContent key={report.from + report.to} report={report} />
+          )}
+        </QueryContent>
+      </ScrollContent>
+      {isPickerOpen && (
+        <DatePickerSheet
+          title={t('reports.rangeTitle')}
+          mode="range"
+          initialRange={range}
+          onSelect={selectCustomRange}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

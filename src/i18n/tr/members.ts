@@ -1,1 +1,51 @@
-export const members = {};
+export const members = {
+  invite: 'Ekibe davet et',
+  sendInvitation: 'Davet et',
+  inviteHint: 'Bu numarayla giriş yaptığında işletmeni profilinde görür.',
+  invited: 'Davet edildi',
+  pendingTitle: 'Bekleyen davetler',
+  pendingHint:
+    'Bu numara henüz uygulamaya giriş yapmadı. İlk girişte ekibe katılır.',
+  shareInvitation: 'Daveti paylaş',
+  invitationText:
+    '{{businessName}} seni ekibine davet etti. Sıra Sende uygulamasına şu numarayla giriş yap: {{phone}}',
+  emptyTitle: 'Ekibini ekle',
+  emptyHint: 'Çalışanlarını davet et, hangi ekranları göreceklerini sen seç.',
+  name: 'Adı (isteğe bağlı)',
+  permissionsTitle: 'Yetkiler',
+  allPermissions: 'Tüm yetkiler',
+  permissionRequired: 'En az bir yetki seç.',
+  permissions: {
+    agenda: 'Ajanda',
+    bookings: 'Randevular',
+    catalog: 'Katalog',
+    hours: 'Çalışma saatleri',
+    customers: 'Müşteriler',
+    reports: 'Raporlar',
+    notify: 'Duyurular',
+  },
+  permissionHints: {
+    agenda: 'Ajandayı ve takvimi görür, değiştiremez.',
+    bookings: 'Ajandayı görür; randevu ve abonelik ekler, taşır, iptal eder.',
+    catalog: 'Hizmetleri, fiyatları, berberleri ya da sahaları düzenler.',
+    hours: 'Haftalık saatleri, molaları ve tatilleri düzenler.',
+    customers: 'Listeyi görür ve dışa aktarır; not yazar, engeller.',
+    reports: 'Geliri ve doluluğu görür.',
+    notify: 'Tüm müşterilere bildirim gönderir.',
+  },
+  remove: 'Ekipten çıkar',
+  removeTitle: 'Ekipten çıkarılsın mı?',
+  removeMessage:
+    '{{name}} paneli artık açamaz. Eklediği randevular yerinde kalır.',
+  removed: 'Ekipten çıkarıldı',
+  withdraw: 'Daveti geri çek',
+  withdrawTitle: 'Davet geri çekilsin mi?',
+  withdrawMessage: '{{name}} giriş yaptığında ekibe katılmaz.',
+  withdrawn: 'Davet geri çekildi',
+  transfer: 'İşletmeyi devret',
+  transferTitle: 'İşletme devredilsin mi?',
+  transferMessage:
+    'Yeni sahip: {{name}}. Ekipte kalırsın ama ekibi ve ayarları yönetemezsin. Bunu yalnızca yeni sahip geri alabilir.',
+  transferConfirm: 'Devret',
+  transferred: 'İşletme devredildi',
+};

@@ -1,1 +1,37 @@
-export const reports = {};
+export const reports = {
+  presets: {
+    today: 'Bugün',
+    last7Days: '7 gün',
+    thisMonth: 'Bu ay',
+    lastMonth: 'Geçen ay',
+    last12Months: '12 ay',
+  },
+  customRange: 'Tarih seç',
+  rangeTitle: 'Rapor aralığı',
+  rangeTooLong: 'En fazla {{max}} günlük bir aralık seç.',
+  revenue: 'Gelir',
+  increase: '{{percent}} artış',
+  decrease: '{{percent}} düşüş',
+  unchanged: 'Değişim yok',
+  noPreviousRevenue: 'Önceki dönem: gelir yok',
+  occupancy: 'Doluluk',
+  bookingCount_one: '{{count}} randevu',
+  bookingCount_other: '{{count}} randevu',
+  noShows: 'Gelmeyen',
+  cancellations: 'İptal',
+  chartTitle: {
+    day: 'Günlük gelir',
+    week: 'Haftalık gelir',
+    month: 'Aylık gelir',
+  },
+  previousBar: 'Önceki çubuk',
+  nextBar: 'Sonraki çubuk',
+  topServices: 'En çok kazandıran hizmetler',
+  emptyTitle: 'Bu aralıkta gelir yok',
+  emptyHint:
+    'Randevular tamamlandıkça gelirin burada görünür. Başka bir aralık da seçebilirsin.',
+  method:
+    'Gelir, tamamlanan randevuların toplamıdır. Hemen önceki aynı uzunlukta dönemin geliri: {{amount}}',
+  export: 'Randevuları dışa aktar (CSV)',
+  exportFileName: 'randevular-{{from}}-{{to}}.csv',
+};

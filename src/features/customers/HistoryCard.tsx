@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { usePanel } from '@/features/panel/panel-context';
+import type { BookingStatus, PanelBooking } from '@/services/api/generated';
+import type { ToneName } from '@/theme/palette';
+import { spacing } from '@/theme/tokens';
+import { formatDate, formatTime, getLocalDate } from '@/utils/dates';
+import { formatPrice } from '@/utils/money';
+
+const STATUS_TONES: Record<BookingStatus, ToneName> = {
+  confirmed: 'blue',
+  completed: 'green',
+  noshow: 'red',
+  cancelled: 'neutral',
+};
+
+/** One booking of a customer's history. It opens in the agenda for members who can see that. */
+export function HistoryCard({ booking }: { booking: PanelBooking }): ReactNode {
+  const { t } = useTranslation();
+  const { hasPermission } = usePanel();
+  const { id, businessDate, start, status } = booking;
+  const serviceNames = booking.services.map(({ name }) => name).join(', ');
+
+  const openInAgenda = (): void =>
+    router.dismissTo({
+      pathname: '/agenda',
+      params: { date: businessDate, bookingId: id },
+    });
+
+  return (
+    <Card
+      onPress={hasPermission('agenda', 'bookings') ? openInAgenda : undefined}
+      style={styles.card}
+    >
+      <View style={styles.heading}>
+        <AppText variant="label">
+          {`${formatDate(getLocalDate(start), 'withYear')} · ${formatTime(start)}`}
+        </AppText>
+        <Badge
+          tone={STATUS_TONES[status]}
+          label={t(`common.bookingStatus.${status}`)}
+        />
+      </View>
+      <Row>
+        <AppText variant="bodySmall" color="muted" style={styles.services}>
+          {`${serviceNames} · ${booking.resourceName}`}
+        </AppText>
+        <AppText
+          variant="label"
+          color={status === 'completed' ? 'default' : 'muted'}
+          isNumeric
+        >
+          {formatPrice(booking.totalKurus)}
+        </AppText>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingVertical: spacing.md },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  services: { flex: 1 },
+});

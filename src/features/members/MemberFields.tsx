@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ChoiceRow } from '@/components/ChoiceRow';
+import { Field } from '@/components/Field';
+import { FormTextField } from '@/components/FormTextField';
+import { ListGroup } from '@/components/ListGroup';
+import type { Permission } from '@/services/api/generated';
+import { makeOptional, validateName } from '@/utils/validation';
+import { GRANTABLE_PERMISSIONS, sortPermissions } from './permissions';
+
+export interface MemberFormValues {
+  phone: string;
+  name: string;
+  permissions: Permission[];
+}
+
+/** The label and permissions, which an invitation and an existing member share. */
+export function MemberFields({
+  control,
+}: {
+  control: Control<MemberFormValues>;
+}): ReactNode {
+  const { t } = useTranslation();
+  const {
+    field: { value: permissions, onChange },
+    fieldState,
+  } = useController({
+    control,
+    name: 'permissions',
+    rules: { required: t('members.permissionRequired') },
+  });
+
+  // A fixed order lets the form see that toggling twice changed nothing.
+  const togglePermission = (toggled: Permission): void =>
+    onChange(
+      permissions.includes(toggled)
+        ? permissions.filter((permission) => permission !== toggled)
+        : sortPermissions([...permissions, toggled]),
+    );
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        validate={makeOptional(validateName)}
+        label={t('members.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+      />
+      <Field
+        label={t('members.permissionsTitle')}
+        error={fieldState.error?.message}
+      >
+        <ListGroup>
+          {GRANTABLE_PERMISSIONS.map((permission) => (
+            <ChoiceRow
+              key={permission}
+              title={t(`members.permissions.${permission}`)}
+              subtitle={t(`members.permissionHints.${permission}`)}
+              isChecked={permissions.includes(permission)}
+              onPress={() => togglePermission(permission)}
+            />
+          ))}
+        </ListGroup>
+      </Field>
+    </>
+  );
+}
