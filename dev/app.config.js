@@ -7,6 +7,7 @@ module.exports = {
   name: exp.name,
   slug: exp.slug,
   scheme: exp.scheme,
+  version: exp.version,
   userInterfaceStyle: exp.userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
   web: { output: 'single' },

@@ -31,7 +31,6 @@ export function PushPromptDialog({ onClose }: { onClose(): void }): ReactNode {
     async mutationFn() {
       const { data: user } = await updateMe({
         body: { notificationsEnabled: true, broadcastsEnabled },
-        throwOnError: true,
       });
       updateSessionUser(user);
       return push.requestPermission();

@@ -3,8 +3,17 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { registerPushToken } from '@/services/api/generated';
 import { useIsForeground } from '@/services/api/connectivity';
 import { useDeviceServices } from '@/services/device/DeviceServices';
+import type { PushToken } from '@/services/device/push';
 import { useSessionStore } from '@/services/session/session-store';
 import { usePushPermission } from './use-push-permission';
+
+function reportFailure(error: Error): void {
+  console.warn(`Push token registration failed: ${error.message}`);
+}
+
+function sendToken(token: PushToken): void {
+  registerPushToken({ body: token }).catch(reportFailure);
+}
 
 /**
  * Keeps the server's copy of the push token current. Older Android versions grant
@@ -23,10 +32,7 @@ export function usePushRegistration(): void {
 
   useEffect(() => {
     if (!canRegister) return;
-    push
-      .getToken()
-      .then((body) => registerPushToken({ body }))
-      .catch((error) => console.warn('The push token is unavailable', error));
-    return push.subscribeToToken((body) => void registerPushToken({ body }));
+    push.getToken().then(sendToken, reportFailure);
+    return push.subscribeToToken(sendToken);
   }, [canRegister, push]);
 }

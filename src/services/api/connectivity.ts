@@ -8,7 +8,7 @@ const PROBE_INTERVAL_MS = 3000;
 
 /** A failure is handled by the client's interceptor, which sets the app offline. */
 async function probeApi(): Promise<void> {
-  const { status } = await getHealth();
+  const { status } = await getHealth({ throwOnError: false });
   if (status === 200) onlineManager.setOnline(true);
 }
 
