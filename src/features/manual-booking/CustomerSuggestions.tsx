@@ -1,6 +1,9 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { Badge } from '@/components/Badge';
+import { Field } from '@/components/Field';
 import { ListGroup } from '@/components/ListGroup';
 import { usePanel } from '@/features/panel/panel-context';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
@@ -20,6 +23,7 @@ export function CustomerSuggestions({
   text,
   onSelect,
 }: CustomerSuggestionsProps): ReactNode {
+  const { t } = useTranslation();
   const search = useDebouncedValue(text.trim());
   const isEnabled = search.length >= MIN_SEARCH_LENGTH;
   const { data } = useQuery({
@@ -33,15 +37,18 @@ export function CustomerSuggestions({
   if (!isEnabled || !data?.items.length) return null;
   return (
     <Animated.View entering={FadeIn.duration(150)}>
-      <ListGroup>
-        {data.items.map((customer) => (
-          <CustomerRow
-            key={customer.id}
-            customer={customer}
-            onPress={() => onSelect(customer)}
-          />
-        ))}
-      </ListGroup>
+      <Field label={t('manualBooking.customer.suggestions')}>
+        <ListGroup>
+          {data.items.map((customer) => (
+            <CustomerRow
+              key={customer.id}
+              customer={customer}
+              trailing={<Badge label={t('common.select')} />}
+              onPress={() => onSelect(customer)}
+            />
+          ))}
+        </ListGroup>
+      </Field>
     </Animated.View>
   );
 }

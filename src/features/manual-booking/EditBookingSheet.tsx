@@ -16,7 +16,7 @@ import type {
 } from '@/services/api/generated';
 import { formatAmount, formatPrice, parsePrice } from '@/utils/money';
 import { validatePrice } from '@/utils/validation';
-import { BookingSummary } from './BookingSummary';
+import { BookingRow } from './BookingRow';
 import { useCatalogQuery, useQuoteQuery } from './queries';
 import { QuoteNotice } from './QuoteNotice';
 import { ServiceChoices } from './ServiceChoices';
@@ -105,7 +105,7 @@ export function EditBookingSheet({
         </>
       }
     >
-      <BookingSummary booking={booking} />
+      <BookingRow booking={booking} />
       <FormTextField
         control={form.control}
         name="price"

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/toast-store';
 import type { PanelBooking } from '@/services/api/generated';
 import type { BookingTime } from './booking-time';
-import { BookingSummary } from './BookingSummary';
+import { BookingRow } from './BookingRow';
 import { formatPriceChange } from './confirmations';
 import { formatQuoteSummary } from './labels';
 import { useCatalogQuery, useQuoteQuery, useSlotsQuery } from './queries';
@@ -92,7 +92,7 @@ export function MoveBookingSheet({
         </>
       }
     >
-      <BookingSummary booking={booking} />
+      <BookingRow booking={booking} />
       {otherResources.length > 0 && (
         <ChipRow>
           {[currentResource, ...otherResources].map((option) => (

@@ -23,11 +23,11 @@ export function SubmitBar({
   return (
     <Row>
       <View aria-live="polite" style={styles.summary}>
-        <AppText variant="subheading" weight="bold" isNumeric>
+        <AppText variant={subtitle ? 'heading' : 'subheading'} isNumeric>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="muted" numberOfLines={2}>
+          <AppText variant="bodySmall" color="secondary" numberOfLines={2}>
             {subtitle}
           </AppText>
         ) : null}
@@ -44,5 +44,5 @@ export function SubmitBar({
 
 const styles = StyleSheet.create({
   summary: { flex: 1 },
-  button: { minWidth: '40%', maxWidth: '55%' },
+  button: { minWidth: '36%', maxWidth: '55%' },
 });

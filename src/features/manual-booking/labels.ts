@@ -13,17 +13,18 @@ export function formatCustomerName(name: string, phone: string | null): string {
 }
 
 export function formatStart(start: string): string {
-  return `${formatRelativeDate(getLocalDate(start), 'short')} · ${formatTime(start)}`;
+  return `${formatRelativeDate(getLocalDate(start), 'short')} ${formatTime(start)}`;
 }
 
-/** The text of a SubmitBar: the start, then the total and the resource once they are known. */
+/** The text of a SubmitBar: the total once it is known, above the start and the resource. */
 export function formatQuoteSummary(
   start: string | undefined,
   quote: Quote | undefined,
   resourceName: string | undefined,
 ): { title: string; subtitle?: string } {
+  if (!start) return { title: i18n.t('manualBooking.time.choose') };
   return {
-    title: start ? formatStart(start) : i18n.t('manualBooking.time.choose'),
-    subtitle: quote && `${formatPrice(quote.totalKurus)} · ${resourceName}`,
+    title: quote ? formatPrice(quote.totalKurus) : '₺…',
+    subtitle: [formatStart(start), resourceName].filter(Boolean).join(' · '),
   };
 }

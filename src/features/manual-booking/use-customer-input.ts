@@ -20,7 +20,7 @@ export interface CustomerInput {
   /** Returns a handler that validates the fields, then calls `onValid`. */
   handleSubmit(
     onValid: (customer: CustomerBody) => unknown,
-  ): () => Promise<void>;
+  ): () => Promise<unknown>;
 }
 
 /** The customer of a manual booking or a series: a known one, or a typed name and phone. */

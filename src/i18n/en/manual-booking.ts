@@ -9,6 +9,7 @@ export const manualBooking: typeof source = {
     phone: 'Phone',
     optional: 'Optional',
     phoneInName: 'Enter the number in the phone field.',
+    suggestions: 'Known customers',
     unnamed: 'Unnamed customer',
     noPhone: 'No phone',
     blocked: 'Blocked',

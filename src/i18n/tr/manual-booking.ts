@@ -7,6 +7,7 @@ export const manualBooking = {
     phone: 'Telefon',
     optional: 'İsteğe bağlı',
     phoneInName: 'Numarayı telefon alanına yaz.',
+    suggestions: 'Kayıtlı müşteriler',
     unnamed: 'İsimsiz müşteri',
     noPhone: 'Telefon yok',
     blocked: 'Engelli',

@@ -6,11 +6,7 @@ import type { PanelBooking } from '@/services/api/generated';
 import { formatCustomerName, formatStart } from './labels';
 
 /** The booking as it is before a sheet changes it. */
-export function BookingSummary({
-  booking,
-}: {
-  booking: PanelBooking;
-}): ReactNode {
+export function BookingRow({ booking }: { booking: PanelBooking }): ReactNode {
   return (
     <ListRow
       leading={<Avatar name={booking.customerName} />}
