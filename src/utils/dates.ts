@@ -1,5 +1,6 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import 'dayjs/locale/tr';
+import updateLocale from 'dayjs/plugin/updateLocale';
 import utc from 'dayjs/plugin/utc';
 import { getLocale, i18n } from '@/i18n';
 import type { common } from '@/i18n/tr/common';
@@ -9,6 +10,12 @@ import { useSessionStore } from '@/services/session/session-store';
 // business time zone, never the device's. The dayjs timezone plugin gives
 // wrong results on Hermes, so the offset comes from the server.
 dayjs.extend(utc);
+dayjs.extend(updateLocale);
+
+// dayjs abbreviates Monday and Saturday as the uncommon Pts and Cts.
+dayjs.updateLocale('tr', {
+  weekdaysShort: ['Paz', 'Pzt', 'Sal', 'Çar', 'Per', 'Cum', 'Cmt'],
+});
 
 const DATE_PATTERN = 'YYYY-MM-DD';
 
