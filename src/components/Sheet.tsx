@@ -7,7 +7,14 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, use, createContext, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  use,
+  createContext,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, StyleSheet, Pressable, Keyboard } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -35,10 +42,16 @@ interface SheetProps {
   children: ReactNode;
 }
 
-const SheetContext = createContext<{
+interface SheetContextValue {
   footer?: ReactNode;
   requestClose?(): void;
-}>({});
+  setFooterHeight?(height: number): void;
+}
+
+const SheetContext = createContext<SheetContextValue>({});
+
+// The sheet's drag starts only on a vertical move, so that rows inside can scroll sideways.
+const DRAG_THRESHOLD: [number, number] = [-8, 8];
 
 /** A bottom sheet that is open for as long as it is mounted. */
 export function Sheet({
@@ -52,6 +65,7 @@ export function Sheet({
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
   useScrollToFocusedInput(scrollRef, contentRef);
@@ -66,7 +80,7 @@ export function Sheet({
 
   return (
     <Portal>
-      <SheetContext value={{ footer, requestClose }}>
+      <SheetContext value={{ footer, requestClose, setFooterHeight }}>
         <KeyboardAvoidingView
           role="dialog"
           aria-modal
@@ -82,6 +96,8 @@ export function Sheet({
               accessibilityLabel={null}
               topInset={insets.top + spacing.xl}
               enablePanDownToClose={!hasUnsavedChanges}
+              activeOffsetY={DRAG_THRESHOLD}
+              failOffsetX={DRAG_THRESHOLD}
               onClose={onClose}
               backdropComponent={Backdrop}
               backgroundComponent={null}
@@ -92,10 +108,6 @@ export function Sheet({
               <BottomSheetScrollView
                 ref={scrollRef}
                 keyboardShouldPersistTaps="handled"
-                enableFooterMarginAdjustment={Boolean(footer)}
-                contentContainerStyle={{
-                  paddingBottom: spacing.lg + (footer ? 0 : insets.bottom),
-                }}
               >
                 <View ref={contentRef} style={styles.content}>
                   {header ?? (
@@ -117,6 +129,9 @@ export function Sheet({
                     </Row>
                   )}
                   {children}
+                  <View
+                    style={{ height: footer ? footerHeight : insets.bottom }}
+                  />
                 </View>
               </BottomSheetScrollView>
             </BottomSheet>
@@ -161,12 +176,14 @@ function Handle(): ReactNode {
 function Footer(props: BottomSheetFooterProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { footer, setFooterHeight } = use(SheetContext);
   return (
     <BottomSheetFooter {...props}>
       <View
+        onLayout={(event) => setFooterHeight?.(event.nativeEvent.layout.height)}
         style={[styles.footer, { paddingBottom: spacing.md + insets.bottom }]}
       >
-        {use(SheetContext).footer}
+        {footer}
       </View>
     </BottomSheetFooter>
   );
