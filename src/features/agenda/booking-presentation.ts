@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Phone from 'lucide-react-native/icons/phone';
 import Repeat from 'lucide-react-native/icons/repeat';
-import Smartphone from 'lucide-react-native/icons/smartphone';
+import Globe from 'lucide-react-native/icons/globe';
 import UserX from 'lucide-react-native/icons/user-x';
 import X from 'lucide-react-native/icons/x';
 import { formatCustomerName } from '@/features/manual-booking/labels';
@@ -16,7 +16,7 @@ interface BookingAppearance {
 }
 
 export const STATUS_APPEARANCES = {
-  confirmed: { tone: 'blue', icon: Smartphone },
+  confirmed: { tone: 'blue', icon: Globe },
   completed: { tone: 'green', icon: Check },
   noshow: { tone: 'red', icon: UserX },
   cancelled: { tone: 'neutral', icon: X },

@@ -4,6 +4,7 @@ import { showToast } from '@/components/toast-store';
 import { useBookingUpdate } from '@/features/manual-booking/use-booking-update';
 import type { PanelBooking } from '@/services/api/generated';
 import { formatTime } from '@/utils/dates';
+import { joinDetails } from '@/utils/join-details';
 import { getCustomerLabel } from './booking-presentation';
 import type { AgendaSlot } from './grid/drag-target';
 
@@ -20,8 +21,8 @@ export function useBookingMove(
       title: t('agenda.moveDialog.title'),
       message: t('agenda.moveDialog.message', {
         name: getCustomerLabel(booking),
-        previous: `${formatTime(booking.start)} · ${booking.resourceName}`,
-        next: `${formatTime(start)} · ${resource.name}`,
+        previous: joinDetails(formatTime(booking.start), booking.resourceName),
+        next: joinDetails(formatTime(start), resource.name),
       }),
       confirmLabel: t('agenda.sheet.move'),
     });

@@ -4,8 +4,7 @@ import { spacing } from '@/theme/tokens';
 export const useStyles = createStyleHook(() => ({
   body: { flex: 1, overflow: 'hidden' },
   titleRow: {
-    paddingLeft: spacing.gutter,
-    paddingRight: spacing.sm,
+    paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
   },
   title: { flex: 1 },

@@ -52,7 +52,7 @@ export function CalendarScreen(): ReactNode {
 
   return (
     <Screen isTab background="surface">
-      <Row gap="xxs" style={styles.titleRow}>
+      <Row gap="sm" style={styles.titleRow}>
         <View style={styles.title}>
           <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
             {formatDateRange(monday, addDays(monday, 6))}
@@ -105,6 +105,7 @@ export function CalendarScreen(): ReactNode {
           >
             {() => (
               <WeekGrid
+                monday={monday}
                 days={days}
                 currentDate={currentDate}
                 onDayPress={openAgenda}

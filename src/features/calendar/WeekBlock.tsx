@@ -19,7 +19,9 @@ export function WeekBlock({ frame }: { frame: BookingFrame }): ReactNode {
   const { tone, icon: Icon } = getBookingAppearance(booking);
   const colors = useAppTheme().palette.tones[tone];
   const hasName = width >= MIN_WIDTH_WITH_NAME && height > LINE_HEIGHT;
-  const hasIcon = hasName
+  // The ordinary case has no icon, so that the others stand out in a full week.
+  const isOrdinary = booking.status === 'confirmed' && booking.source === 'app';
+  const hasRoomForIcon = hasName
     ? height > 2 * LINE_HEIGHT + 2
     : Math.min(width, height) >= MIN_SIZE_WITH_ICON;
 
@@ -50,7 +52,9 @@ export function WeekBlock({ frame }: { frame: BookingFrame }): ReactNode {
           {getCustomerLabel(booking).split(' ')[0]}
         </AppText>
       )}
-      {hasIcon && <Icon size={9} color={colors.foreground} />}
+      {hasRoomForIcon && !isOrdinary && (
+        <Icon size={9} color={colors.foreground} />
+      )}
     </View>
   );
 }

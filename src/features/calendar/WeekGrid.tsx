@@ -3,18 +3,19 @@ import { View, useWindowDimensions } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 import type Animated from 'react-native-reanimated';
 import { DayButton } from '@/features/agenda/DayButton';
-import { NowLine } from '@/features/agenda/timeline/NowLine';
 import {
   createTimeScale,
   getHourRange,
 } from '@/features/agenda/timeline/time-scale';
-import { TIME_AXIS_WIDTH, Timeline } from '@/features/agenda/timeline/Timeline';
+import { TIME_AXIS_WIDTH } from '@/features/agenda/timeline/TimeAxis';
+import { Timeline } from '@/features/agenda/timeline/Timeline';
 import type { AgendaDay } from '@/services/api/generated';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { spacing } from '@/theme/tokens';
 import { WeekColumn } from './WeekColumn';
 
 interface WeekGridProps {
+  monday: string;
   days: AgendaDay[];
   currentDate: string;
   onDayPress(date: string): void;
@@ -24,6 +25,7 @@ interface WeekGridProps {
 const HOUR_HEIGHT = 56;
 
 export function WeekGrid({
+  monday,
   days,
   currentDate,
   onDayPress,
@@ -33,9 +35,9 @@ export function WeekGrid({
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const width = (useWindowDimensions().width - TIME_AXIS_WIDTH) / days.length;
   const hourRange = getHourRange(days);
-  const currentScale = createTimeScale(currentDate, hourRange, HOUR_HEIGHT);
   const currentIndex = days.findIndex(({ date }) => date === currentDate);
-  const nowColumn = { left: currentIndex * width, width };
+  const isCurrentWeek = currentIndex >= 0;
+  const axisDate = isCurrentWeek ? currentDate : monday;
 
   return (
     <>
@@ -51,14 +53,11 @@ export function WeekGrid({
         ))}
       </View>
       <Timeline
-        scale={currentScale}
+        scale={createTimeScale(axisDate, hourRange, HOUR_HEIGHT)}
+        nowLineColumn={{ left: currentIndex * width, width }}
+        hasFloatingButton={!isCurrentWeek}
         scrollRef={scrollRef}
         onRefresh={onRefresh}
-        overlay={
-          currentIndex >= 0 && (
-            <NowLine scale={currentScale} column={nowColumn} />
-          )
-        }
       >
         {days.map((day) => (
           <WeekColumn

@@ -9,7 +9,7 @@ import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
-import { TIME_AXIS_WIDTH } from '../timeline/Timeline';
+import { TIME_AXIS_WIDTH } from '../timeline/TimeAxis';
 import type { DayLayout } from './day-layout';
 
 interface ColumnHeadersProps {

@@ -1,15 +1,12 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View, StyleSheet, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedRef,
-  useScrollOffset,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import type { AgendaDay, PanelBooking } from '@/services/api/generated';
-import { NowLine } from '../timeline/NowLine';
 import { SwipeArea, type SwipeDirection } from '../timeline/SwipeArea';
 import { toVerticalFrame } from '../timeline/time-scale';
-import { TIME_AXIS_WIDTH, Timeline } from '../timeline/Timeline';
+import { TIME_AXIS_WIDTH } from '../timeline/TimeAxis';
+import { Timeline } from '../timeline/Timeline';
 import { BookingBlock } from './BookingBlock';
 import { MAX_GRID_FONT_SCALE } from './BookingCard';
 import { ColumnBackgrounds } from './ColumnBackgrounds';
@@ -18,6 +15,7 @@ import { createDayLayout } from './day-layout';
 import type { AgendaSlot } from './drag-target';
 import { DragLayer } from './DragLayer';
 import { EmptyCells } from './EmptyCells';
+import { useScrollAxis } from './use-scroll-axis';
 
 interface DayGridProps {
   day: AgendaDay;
@@ -55,23 +53,13 @@ export function DayGrid({
   );
   const [firstBooking] = day.bookings;
 
-  const horizontalRef = useAnimatedRef<Animated.ScrollView>();
-  const verticalRef = useAnimatedRef<Animated.ScrollView>();
   const horizontalGesture = useMemo(() => Gesture.Native(), []);
-  const scroll = {
-    x: {
-      ref: horizontalRef,
-      offset: useScrollOffset(horizontalRef),
-      viewportSize: viewportWidth,
-      maxOffset: layout.width - viewportWidth,
-    },
-    y: {
-      ref: verticalRef,
-      offset: useScrollOffset(verticalRef),
-      viewportSize: viewportHeight,
-      maxOffset: layout.scale.height + SCROLL_END_MARGIN - viewportHeight,
-    },
-  };
+  const [x, onScrollX] = useScrollAxis('x', viewportWidth, layout.width);
+  const [y, onScrollY] = useScrollAxis(
+    'y',
+    viewportHeight,
+    layout.scale.height + SCROLL_END_MARGIN,
+  );
 
   const blocks = useMemo(
     () =>
@@ -89,10 +77,10 @@ export function DayGrid({
   return (
     <SwipeArea
       onSwipe={onSwipe}
-      scroller={{ ...scroll.x, gesture: horizontalGesture }}
+      scroller={{ ...x, gesture: horizontalGesture }}
       style={styles.fill}
     >
-      <ColumnHeaders layout={layout} scrollX={scroll.x.offset} />
+      <ColumnHeaders layout={layout} scrollX={x.offset} />
       <View
         style={styles.fill}
         onLayout={({ nativeEvent }) =>
@@ -104,16 +92,18 @@ export function DayGrid({
           firstBookingOffset={
             firstBooking && toVerticalFrame(layout.scale, firstBooking).top
           }
-          scrollRef={verticalRef}
+          hasFloatingButton
+          scrollRef={y.ref}
+          onScroll={onScrollY}
           onRefresh={onRefresh}
-          overlay={<NowLine scale={layout.scale} />}
         >
           <GestureDetector
             gesture={horizontalGesture}
             touchAction="manipulation"
           >
             <Animated.ScrollView
-              ref={horizontalRef}
+              ref={x.ref}
+              onScroll={onScrollX}
               horizontal
               bounces={false}
               overScrollMode="never"
@@ -121,7 +111,7 @@ export function DayGrid({
             >
               <DragLayer
                 layout={layout}
-                scroll={scroll}
+                scroll={{ x, y }}
                 isEnabled={canEdit}
                 onDrop={onBookingDrop}
               >

@@ -8,7 +8,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import type { PanelBooking } from '@/services/api/generated';
 import type { BookingFrame, Frame } from '../timeline/booking-frames';
-import { TIMELINE_TOP_PADDING } from '../timeline/Timeline';
+import { TIMELINE_PADDING } from '../timeline/Timeline';
 import type { DayLayout } from './day-layout';
 import {
   DRAG_DELAY_MS,
@@ -22,7 +22,8 @@ import {
   type GridPosition,
   type Point,
 } from './drag-target';
-import { useEdgeScroll, type GridScroll } from './use-edge-scroll';
+import { useEdgeScroll } from './use-edge-scroll';
+import type { GridScroll } from './use-scroll-axis';
 
 export interface BookingDragOptions {
   layout: DayLayout;
@@ -107,7 +108,7 @@ export function useBookingDrag({
       };
       const viewportPoint = {
         x: x - scrollOffset.x,
-        y: y - scrollOffset.y + TIMELINE_TOP_PADDING,
+        y: y - scrollOffset.y + TIMELINE_PADDING,
       };
       translation.set({ x: 0, y: 0 });
       origin.set({ frame, pointer: viewportPoint, scrollOffset });

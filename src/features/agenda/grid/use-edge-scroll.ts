@@ -2,21 +2,10 @@ import { useEffect } from 'react';
 import {
   scrollTo,
   useFrameCallback,
-  type AnimatedRef,
   type SharedValue,
 } from 'react-native-reanimated';
-import type Animated from 'react-native-reanimated';
 import type { Point } from './drag-target';
-
-/** One of the grid's two scroll views. */
-export interface ScrollAxis {
-  ref: AnimatedRef<Animated.ScrollView>;
-  offset: SharedValue<number>;
-  viewportSize: number;
-  maxOffset: number;
-}
-
-export type GridScroll = Record<keyof Point, ScrollAxis>;
+import type { GridScroll, ScrollAxis } from './use-scroll-axis';
 
 const EDGE_SIZE = 40;
 const POINTS_PER_MS = 0.3;

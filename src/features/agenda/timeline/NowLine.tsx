@@ -2,28 +2,28 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { useNow } from '@/hooks/use-now';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { radius, spacing } from '@/theme/tokens';
 import { formatTime } from '@/utils/dates';
-import { getNowOffset, type TimeScale } from './time-scale';
-import { TIME_AXIS_WIDTH } from './Timeline';
+import { TIME_AXIS_WIDTH } from './TimeAxis';
+
+/** Limits the line to one column, measured from the time axis. */
+export interface NowLineColumn {
+  left: number;
+  width: number;
+}
 
 interface NowLineProps {
-  scale: TimeScale;
-  /** Limits the line to one column, measured from the time axis. */
-  column?: { left: number; width: number };
+  nowMs: number;
+  offset: number;
+  column?: NowLineColumn;
 }
 
 const LABEL_HEIGHT = 20;
 
-export function NowLine({ scale, column }: NowLineProps): ReactNode {
+export function NowLine({ nowMs, offset, column }: NowLineProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const nowMs = useNow(10_000);
-  const offset = getNowOffset(scale, nowMs);
-  if (offset === undefined) return null;
-
   const time = formatTime(nowMs);
   return (
     <View
@@ -61,6 +61,7 @@ const useStyles = createStyleHook(({ palette }) => ({
     position: 'absolute',
     left: 0,
     right: 0,
+    pointerEvents: 'none',
     flexDirection: 'row',
     alignItems: 'center',
   },

@@ -1,94 +1,78 @@
 import { useRef, type ReactNode } from 'react';
 import { View, StyleSheet } from 'react-native';
-import Animated, { type AnimatedRef } from 'react-native-reanimated';
-import { AppText } from '@/components/AppText';
+import Animated, {
+  type AnimatedRef,
+  type ScrollHandlerProcessed,
+} from 'react-native-reanimated';
 import { FAB_CLEARANCE } from '@/components/Fab';
+import { useNow } from '@/hooks/use-now';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
-import { createStyleHook } from '@/theme/create-style-hook';
-import { spacing, typography } from '@/theme/tokens';
-import { formatTime } from '@/utils/dates';
-import { getNowOffset, HOUR_MS, type TimeScale } from './time-scale';
+import { spacing } from '@/theme/tokens';
+import { NowLine, type NowLineColumn } from './NowLine';
+import { getNowOffset, type TimeScale } from './time-scale';
+import { TIME_AXIS_WIDTH, TimeAxis } from './TimeAxis';
 
-export const TIME_AXIS_WIDTH = 52;
-/** Keeps the first hour's label inside the scroll view. */
-export const TIMELINE_TOP_PADDING = spacing.md;
+/** Keeps the first and the last hour's label inside the scroll view. */
+export const TIMELINE_PADDING = spacing.md;
 
 interface TimelineProps {
   scale: TimeScale;
-  /** The offset of the first booking, where the timeline opens unless the current time is on the scale. */
+  /** Where the timeline opens, unless the current time is on the scale. */
   firstBookingOffset?: number;
+  nowLineColumn?: NowLineColumn;
+  hasFloatingButton: boolean;
   scrollRef: AnimatedRef<Animated.ScrollView>;
+  onScroll?: ScrollHandlerProcessed;
   onRefresh(): Promise<unknown>;
-  /** Drawn over the time axis and the columns. */
-  overlay?: ReactNode;
   children: ReactNode;
 }
 
-/** A time axis and hour lines that scroll vertically with the columns in `children`. */
+const NOW_INTERVAL_MS = 10_000;
+
+/** A time axis and a now line that scroll vertically with the columns in `children`. */
 export function Timeline({
   scale,
   firstBookingOffset = 0,
+  nowLineColumn,
+  hasFloatingButton,
   scrollRef,
+  onScroll,
   onRefresh,
-  overlay,
   children,
 }: TimelineProps): ReactNode {
-  const styles = useStyles();
+  const nowMs = useNow(NOW_INTERVAL_MS);
+  const nowOffset = getNowOffset(scale, nowMs);
   const hasScrolledRef = useRef(false);
   const scrollToInitialOffset = (): void => {
     if (hasScrolledRef.current) return;
     hasScrolledRef.current = true;
-    const offset = getNowOffset(scale, Date.now()) ?? firstBookingOffset;
-    scrollRef.current?.scrollTo({
-      y: Math.max(0, offset - scale.hourHeight),
-      animated: false,
-    });
+    const y = Math.max(0, (nowOffset ?? firstBookingOffset) - scale.hourHeight);
+    scrollRef.current?.scrollTo({ y, animated: false });
   };
 
   return (
     <Animated.ScrollView
       ref={scrollRef}
       refreshControl={useRefreshControl(onRefresh)}
+      onScroll={onScroll}
       onContentSizeChange={scrollToInitialOffset}
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{
+        paddingTop: TIMELINE_PADDING,
+        paddingBottom: hasFloatingButton ? FAB_CLEARANCE : TIMELINE_PADDING,
+      }}
     >
       <View style={[styles.body, { height: scale.height }]}>
-        {Array.from({ length: scale.hourCount + 1 }, (_, hourIndex) => (
-          <View
-            key={hourIndex}
-            aria-hidden
-            style={[styles.hour, { top: hourIndex * scale.hourHeight }]}
-          >
-            <AppText
-              variant="caption"
-              weight="regular"
-              color="muted"
-              isNumeric
-              isCentered
-              maxFontSizeMultiplier={1.3}
-              style={styles.hourLabel}
-            >
-              {formatTime(scale.startMs + hourIndex * HOUR_MS)}
-            </AppText>
-            <View style={styles.hourLine} />
-          </View>
-        ))}
+        <TimeAxis scale={scale} nowOffset={nowOffset} />
         {children}
-        <View style={styles.overlay}>{overlay}</View>
+        {nowOffset !== undefined && (
+          <NowLine nowMs={nowMs} offset={nowOffset} column={nowLineColumn} />
+        )}
       </View>
     </Animated.ScrollView>
   );
 }
 
-const useStyles = createStyleHook(({ palette }) => ({
-  content: { paddingTop: TIMELINE_TOP_PADDING, paddingBottom: FAB_CLEARANCE },
+const styles = StyleSheet.create({
   body: { flexDirection: 'row', paddingLeft: TIME_AXIS_WIDTH },
-  hour: { position: 'absolute', left: 0, right: 0, flexDirection: 'row' },
-  hourLabel: {
-    width: TIME_AXIS_WIDTH,
-    marginTop: -typography.caption.lineHeight / 2,
-  },
-  hourLine: { flex: 1, height: 1, backgroundColor: palette.border },
-  overlay: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
-}));
+});

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View, StyleSheet } from 'react-native';
 import { Skeleton } from '@/components/Skeleton';
 import { spacing } from '@/theme/tokens';
-import { TIME_AXIS_WIDTH } from './Timeline';
+import { TIME_AXIS_WIDTH } from './TimeAxis';
 
 const BLOCK_HEIGHTS = [96, 48, 72, 48, 120, 48, 96];
 const BLOCK_COUNT = 4;

@@ -1,0 +1,139 @@
+import { onlineManager } from '@tanstack/react-query';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+import { createAgendaBooking } from '@test/agenda-factories';
+import { createErrorReply, mockApi } from '@test/api-mock';
+import { OWNER_MEMBERSHIP, renderScreen } from '@test/render-screen';
+import { router } from '@test/router-mock';
+import { BookingSheet } from './BookingSheet';
+
+jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
+
+const BOOKING_PATH = '/panel/businesses/business-1/bookings/booking-1';
+const onClose = jest.fn();
+
+async function renderSheet(
+  overrides,
+  { membership = OWNER_MEMBERSHIP, updateReply } = {},
+) {
+  const detail = createAgendaBooking({
+    visitCount: 12,
+    noShowCount: 1,
+    allowedStatuses: ['completed', 'noshow', 'cancelled'],
+    isEditable: true,
+    ...overrides,
+  });
+  const requests = mockApi({
+    [`GET ${BOOKING_PATH}`]: detail,
+    [`PATCH ${BOOKING_PATH}`]: updateReply ?? detail,
+  });
+  renderScreen(<BookingSheet bookingId="booking-1" onClose={onClose} />, {
+    membership,
+  });
+  await screen.findByText('12 visits · 1 missed');
+  return requests;
+}
+
+function pressButton(name) {
+  return userEvent.press(screen.getAllByRole('button', { name }).at(-1));
+}
+
+function listUpdates(requests) {
+  return requests.filter(({ body }) => body).map(({ body }) => body);
+}
+
+test.each([
+  ['Mark completed', 'completed'],
+  ['No-show', 'noshow'],
+  ['Clear mark', 'confirmed'],
+])('"%s" sets the status %s and closes the sheet', async (label, status) => {
+  const requests = await renderSheet({ allowedStatuses: [status] });
+
+  await pressButton(label);
+
+  await waitFor(() => expect(onClose).toHaveBeenCalled());
+  expect(listUpdates(requests)).toEqual([{ status }]);
+});
+
+test('offers no status that the server does not allow yet', async () => {
+  await renderSheet({ allowedStatuses: ['cancelled'] });
+
+  expect(
+    screen.queryByRole('button', { name: /Mark completed|No-show/ }),
+  ).toBeNull();
+});
+
+test('skipping a week of a series cancels that booking', async () => {
+  const requests = await renderSheet({ seriesId: 'series-1' });
+
+  await pressButton('Skip this week');
+  await pressButton('Skip the week');
+
+  await waitFor(() =>
+    expect(listUpdates(requests)).toEqual([{ status: 'cancelled' }]),
+  );
+});
+
+test('declining the dialog keeps the booking', async () => {
+  const requests = await renderSheet({ seriesId: 'series-1' });
+
+  await pressButton('Skip this week');
+  await pressButton('Keep booking');
+
+  expect(listUpdates(requests)).toEqual([]);
+});
+
+test('a refused change is shown and the sheet stays open', async () => {
+  await renderSheet({}, { updateReply: createErrorReply(409, 'slot_taken') });
+
+  await pressButton('Mark completed');
+
+  expect(await screen.findByText('Slot just taken')).toBeOnTheScreen();
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+test('Call dials the customer', async () => {
+  await renderSheet();
+
+  await pressButton('Call');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+905320001122');
+});
+
+test('a walk-in without a phone has no Call button', async () => {
+  await renderSheet({ customerPhone: null });
+
+  expect(screen.queryByRole('button', { name: 'Call' })).toBeNull();
+});
+
+test('the name opens the customer', async () => {
+  await renderSheet();
+
+  await userEvent.press(screen.getByRole('link', { name: /Burak Işık/ }));
+
+  expect(router.push).toHaveBeenCalledWith('/customer/customer-1');
+});
+
+test('the name is no link without the customers permission', async () => {
+  await renderSheet(
+    {},
+    { membership: { ...OWNER_MEMBERSHIP, permissions: ['bookings'] } },
+  );
+
+  expect(screen.queryByRole('link')).toBeNull();
+});
+
+test('offline, the booking from the agenda can still be read', () => {
+  onlineManager.setOnline(false);
+
+  renderScreen(
+    <BookingSheet
+      bookingId="booking-1"
+      listedBooking={createAgendaBooking()}
+      onClose={onClose}
+    />,
+    { membership: OWNER_MEMBERSHIP },
+  );
+
+  expect(screen.getByText('10:00 – 10:30')).toBeOnTheScreen();
+});
