@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { useAppTheme } from '@/theme/theme';
-import { radius, MIN_TOUCH_SIZE } from '@/theme/tokens';
+import { spacing, radius, MIN_TOUCH_SIZE } from '@/theme/tokens';
 import { playSelectionHaptic } from '@/utils/haptics';
 import { AppText, getTextColor } from './AppText';
 import { Touchable } from './Touchable';
@@ -44,7 +44,12 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selected, style]}
     >
       {Icon && <Icon size={16} color={getTextColor(theme, color)} />}
-      <AppText variant="label" weight="medium" color={color}>
+      <AppText
+        variant="label"
+        weight="medium"
+        color={color}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -59,11 +64,14 @@ const useStyles = createStyleHook(({ palette }) => ({
     gap: 6,
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
     paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
     borderRadius: radius.chip,
     borderWidth: 1,
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
+  label: { flexShrink: 1 },
   selected: { borderColor: palette.accent, backgroundColor: palette.accent },
 }));
