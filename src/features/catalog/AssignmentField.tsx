@@ -1,7 +1,8 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Chip } from '@/components/Chip';
 import { ChipField } from '@/features/hours/ChipField';
-import { toggleItem } from '@/features/hours/toggle-item';
+import { toggleItem } from '@/utils/toggle-item';
 
 export interface Assignment {
   options: { id: string; name: string }[];
@@ -28,6 +29,7 @@ export function AssignmentField({
           key={id}
           role="checkbox"
           label={name}
+          icon={selectedIds.includes(id) ? Check : undefined}
           isSelected={selectedIds.includes(id)}
           onPress={() => onChange(toggleItem(selectedIds, id))}
         />

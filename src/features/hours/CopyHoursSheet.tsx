@@ -7,7 +7,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { Sheet } from '@/components/Sheet';
 import type { DayHours } from '@/services/api/generated';
 import { formatWeekday, WEEKDAYS } from '@/utils/dates';
-import { toggleItem } from './toggle-item';
+import { toggleItem } from '@/utils/toggle-item';
 import { formatClockRange } from './weekly-period';
 
 interface CopyHoursSheetProps {

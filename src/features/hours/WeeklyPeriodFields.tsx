@@ -4,7 +4,7 @@ import { Chip } from '@/components/Chip';
 import { formatWeekday, WEEKDAYS } from '@/utils/dates';
 import { ChipField } from './ChipField';
 import { TimeRangeFields } from './TimeRangeFields';
-import { toggleItem } from './toggle-item';
+import { toggleItem } from '@/utils/toggle-item';
 import type { WeeklyPeriod } from './weekly-period';
 
 interface WeeklyPeriodFieldsProps {

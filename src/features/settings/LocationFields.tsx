@@ -84,7 +84,10 @@ export function LocationFields({
         placeholder={t('settings.location.placeholder')}
         hint={
           coordinates
-            ? t('settings.location.parsed', { ...coordinates })
+            ? t('settings.location.parsed', {
+                latitude: coordinates.lat,
+                longitude: coordinates.lng,
+              })
             : t('settings.location.hint')
         }
         icon={MapPin}

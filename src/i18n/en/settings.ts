@@ -22,7 +22,7 @@ export const settings: typeof source = {
     label: 'Map location',
     placeholder: 'A link, or 40.98, 29.02',
     hint: 'Paste a Google Maps or Apple Maps link, or the coordinates.',
-    parsed: 'Latitude {{lat}} · Longitude {{lng}}',
+    parsed: 'Latitude {{latitude}} · Longitude {{longitude}}',
     useDevice: 'Use my location',
     preview: 'Check on the map',
     denied:

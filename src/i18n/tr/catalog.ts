@@ -19,7 +19,7 @@ export const catalog = {
     reorderHint: 'Müşteriler hizmetleri bu sırayla görür.',
     name: 'Hizmet adı',
     duration: 'Süre (dk)',
-    durationInvalid: 'Süreyi dakika olarak yaz: {{min}}–{{max}}.',
+    durationInvalid: '{{min}}–{{max}} arası bir dakika yaz.',
     price: 'Fiyat (₺)',
     unbookable: 'Randevuya kapalı',
   },

@@ -20,7 +20,7 @@ export const settings = {
     label: 'Haritadaki konum',
     placeholder: 'Bağlantı ya da 40.98, 29.02',
     hint: 'Google ya da Apple Haritalar bağlantısını veya koordinatları yapıştır.',
-    parsed: 'Enlem {{lat}} · Boylam {{lng}}',
+    parsed: 'Enlem {{latitude}} · Boylam {{longitude}}',
     useDevice: 'Konumumu kullan',
     preview: 'Haritada kontrol et',
     denied:
