@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import {
   createTestBusiness,
   createTestPitch,
@@ -7,6 +8,7 @@ import { expect, LONGEST_NAME, test } from './fixtures.ts';
 import { disconnectApi, failRequests, holdRequests } from './states.ts';
 
 const BUSINESS_PATH = /^\/businesses\/[^/]+$/;
+const PHOTO_FILE = new URL('../../assets/icon.png', import.meta.url);
 
 test('business details', async ({ openApp, server, demo, capture, t }) => {
   const page = await openApp({ user: demo.customer.user });
@@ -38,6 +40,10 @@ test('business states', async ({ openApp, server, capture, locale, t }) => {
     services: [{ name: LONGEST_NAME, durationMin: 90, priceKurus: 330050 }],
   });
   const unlisted = await createTestBusiness(server, { services: [] });
+  await unlisted.owner.api
+    .put(`${unlisted.panelPath}/photo`)
+    .send({ imageBase64: await readFile(PHOTO_FILE, 'base64') })
+    .expect(200);
   const page = await openApp({ user, path: '/business/unknown' });
   await expect(page.getByText(t('business.notFound.title'))).toBeVisible();
   await capture(page, 'business-not-found');
@@ -59,5 +65,5 @@ test('business states', async ({ openApp, server, capture, locale, t }) => {
 
   await page.goto(`/business/${unlisted.id}`);
   await expect(page.getByText(t('business.notBookable'))).toBeVisible();
-  await capture(page, 'business-not-bookable');
+  await capture(page, 'business-photo-not-bookable');
 });

@@ -84,7 +84,7 @@ test.each([
 test('the open state expands to the weekly hours', async () => {
   await openBusiness();
 
-  await pressButton('Open · Closes 19:00');
+  await pressButton('Open · Closes: 19:00');
 
   expect(screen.getByText('07:00 – 19:00')).toBeOnTheScreen();
   expect(screen.getAllByText('Closed')).toHaveLength(6);
@@ -151,6 +151,16 @@ test('a photo is loaded from the API', async () => {
   expect(
     screen.getByTestId('business-photo', { includeHiddenElements: true }),
   ).toHaveProp('source', [{ uri: 'http://api.test/photos/photo-1' }]);
+});
+
+test('a cached open state is not shown after its closing time', async () => {
+  await openBusiness({
+    openState: { isOpen: true, closesAt: '2027-01-10T16:00:00Z' },
+  });
+
+  expect(
+    screen.getByRole('button', { name: 'Opening hours' }),
+  ).toBeOnTheScreen();
 });
 
 test('an unlisted business cannot be booked', async () => {

@@ -7,12 +7,13 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Row';
 import { Touchable } from '@/components/Touchable';
-import type { Business, DayHours } from '@/services/api/generated';
+import { useNow } from '@/hooks/use-now';
+import type { Business, DayHours, OpenState } from '@/services/api/generated';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { useAppTheme } from '@/theme/theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 import { formatWeekday, getWeekday, WEEKDAYS } from '@/utils/dates';
-import { formatNextOpenChange } from './format';
+import { formatNextOpenChange, hasPassed } from './format';
 
 /** Whether the business is open now; expands to its weekly hours. */
 export function OpeningHours({ business }: { business: Business }): ReactNode {
@@ -20,8 +21,6 @@ export function OpeningHours({ business }: { business: Business }): ReactNode {
   const { palette } = useAppTheme();
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { isOpen } = business.openState;
-  const nextChange = formatNextOpenChange(business.openState);
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
   return (
     <View>
@@ -31,12 +30,7 @@ export function OpeningHours({ business }: { business: Business }): ReactNode {
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.toggle}
       >
-        <AppText variant="bodySmall" color="muted" style={styles.summary}>
-          <AppText variant="label" color={isOpen ? 'green' : 'red'}>
-            {t(isOpen ? 'business.open' : 'common.closed')}
-          </AppText>
-          {nextChange && ` · ${nextChange}`}
-        </AppText>
+        <OpenStateText openState={business.openState} />
         <Chevron size={18} color={palette.textMuted} />
       </Touchable>
       {isExpanded && (
@@ -52,6 +46,29 @@ export function OpeningHours({ business }: { business: Business }): ReactNode {
         </Animated.View>
       )}
     </View>
+  );
+}
+
+function OpenStateText({ openState }: { openState: OpenState }): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { isOpen, closesAt, opensAt } = openState;
+  // A cached state is wrong once its next change has passed.
+  if (hasPassed(closesAt ?? opensAt, useNow())) {
+    return (
+      <AppText variant="label" color="secondary" style={styles.summary}>
+        {t('business.hours')}
+      </AppText>
+    );
+  }
+  const nextChange = formatNextOpenChange(openState);
+  return (
+    <AppText variant="bodySmall" color="muted" style={styles.summary}>
+      <AppText variant="label" color={isOpen ? 'green' : 'red'}>
+        {t(isOpen ? 'business.open' : 'common.closed')}
+      </AppText>
+      {nextChange && ` · ${nextChange}`}
+    </AppText>
   );
 }
 

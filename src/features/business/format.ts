@@ -69,3 +69,7 @@ export function formatCancelPolicy(cancelCutoffMin: number): string {
         minutes: cancelCutoffMin,
       });
 }
+
+export function hasPassed(instant: string | null, nowMs: number): boolean {
+  return instant !== null && Date.parse(instant) < nowMs;
+}

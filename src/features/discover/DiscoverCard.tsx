@@ -11,7 +11,12 @@ import { Card } from '@/components/Card';
 import { BusinessCover } from '@/components/covers/BusinessCover';
 import { Row } from '@/components/Row';
 import { FavoriteButton } from '@/features/business/FavoriteButton';
-import { formatLocation, formatUpcomingTime } from '@/features/business/format';
+import {
+  formatLocation,
+  formatUpcomingTime,
+  hasPassed,
+} from '@/features/business/format';
+import { useNow } from '@/hooks/use-now';
 import type { BusinessCard } from '@/services/api/generated';
 import { useAppTheme } from '@/theme/theme';
 import { formatPrice } from '@/utils/money';
@@ -39,12 +44,17 @@ export const DiscoverCard = memo(function DiscoverCard({
   const price =
     lowestPriceKurus === null ? null : formatPrice(lowestPriceKurus);
   const time = nextFreeSlotStart && formatUpcomingTime(nextFreeSlotStart);
+  // A cached card can outlive its slot.
+  const isSlotPast = hasPassed(nextFreeSlotStart, useNow());
+  const slotLabel = time
+    ? t('discover.nextFreeSlotLabel', { time })
+    : t('discover.noFreeSlot');
   const labelParts = [
     business.name,
     t(`common.businessType.${business.type}`),
     location,
     price && t('discover.priceFromLabel', { price }),
-    time ? t('discover.nextFreeSlotLabel', { time }) : t('discover.noFreeSlot'),
+    !isSlotPast && slotLabel,
   ];
 
   return (
@@ -77,11 +87,13 @@ export const DiscoverCard = memo(function DiscoverCard({
                 {location}
               </AppText>
             </Row>
-            <Badge
-              icon={Clock}
-              tone={time ? 'accent' : 'neutral'}
-              label={time ?? t('discover.noFreeSlot')}
-            />
+            {!isSlotPast && (
+              <Badge
+                icon={Clock}
+                tone={time ? 'accent' : 'neutral'}
+                label={time ?? t('discover.noFreeSlot')}
+              />
+            )}
           </Row>
         </View>
       </Card>

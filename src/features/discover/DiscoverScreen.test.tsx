@@ -7,6 +7,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import * as Location from 'expo-location';
+import { AppState } from 'react-native';
 import { createErrorReply, mockApi } from '@test/api-mock';
 import { renderScreen } from '@test/render-screen';
 import { router } from '@test/router-mock';
@@ -15,6 +16,7 @@ import { DiscoverScreen } from './DiscoverScreen';
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3, High: 4 },
   requestForegroundPermissionsAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
 }));
 
@@ -29,6 +31,8 @@ const BARBER = {
   lowestPriceKurus: 15000,
   nextFreeSlotStart: '2027-01-11T11:30:00.000Z',
 };
+
+const POSITION = { coords: { latitude: 40.986912, longitude: 29.026411 } };
 
 function renderDiscover(items = [BARBER], otherReplies = {}) {
   const requests = mockApi({
@@ -45,6 +49,7 @@ function findCard() {
 
 function mockLocationPermission(granted) {
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted });
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted });
 }
 
 function pressNearMe() {
@@ -63,6 +68,12 @@ test('a fully booked business says so', async () => {
   renderDiscover([{ ...BARBER, nextFreeSlotStart: null }]);
 
   expect(await screen.findByText('No free slots')).toBeOnTheScreen();
+});
+
+test('a cached slot that has passed is not offered', async () => {
+  renderDiscover([{ ...BARBER, nextFreeSlotStart: '2027-01-10T11:30:00Z' }]);
+
+  expect(await findCard()).not.toHaveTextContent(/14:30/);
 });
 
 test('a card opens its business', async () => {
@@ -113,9 +124,7 @@ test('the type and the trimmed search text are sent to the server', async () => 
 
 test('near me sends the position rounded to three decimals', async () => {
   mockLocationPermission(true);
-  Location.getCurrentPositionAsync.mockResolvedValue({
-    coords: { latitude: 40.986912, longitude: 29.026411 },
-  });
+  Location.getCurrentPositionAsync.mockResolvedValue(POSITION);
   const requests = renderDiscover();
 
   await pressNearMe();
@@ -134,6 +143,20 @@ test('a denied location permission offers the settings', async () => {
   expect(
     await screen.findByRole('button', { name: 'Open settings' }),
   ).toBeOnTheScreen();
+});
+
+test('near me turns on when the user returns from granting the permission', async () => {
+  mockLocationPermission(false);
+  Location.getCurrentPositionAsync.mockResolvedValue(POSITION);
+  renderDiscover();
+  await pressNearMe();
+  await screen.findByText('Location access is off');
+  const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+
+  mockLocationPermission(true);
+  await act(async () => handleAppStateChange('active'));
+
+  expect(screen.getByRole('checkbox', { name: 'Near me' })).toBeChecked();
 });
 
 test('near me stays off when the phone has no position', async () => {

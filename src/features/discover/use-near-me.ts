@@ -1,5 +1,6 @@
-import { Accuracy } from 'expo-location';
-import { useState } from 'react';
+import { Accuracy, getForegroundPermissionsAsync } from 'expo-location';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import {
   useDeviceLocation,
   type Coordinates,
@@ -27,6 +28,20 @@ export function useNearMe(): NearMe {
     const coordinates = origin ? null : await requestLocation();
     setOrigin(coordinates && roundCoordinates(coordinates));
   };
+
+  // Completes a denied request when the user returns from granting it in Settings.
+  useEffect(() => {
+    if (status !== 'denied') return;
+    const subscription = AppState.addEventListener(
+      'change',
+      async (appState) => {
+        if (appState !== 'active') return;
+        const { granted } = await getForegroundPermissionsAsync();
+        if (granted) await toggle();
+      },
+    );
+    return () => subscription.remove();
+  });
 
   return { origin, status, toggle };
 }

@@ -5,6 +5,7 @@ export const business = {
   closesAt: 'Kapanış: {{time}}',
   opensAt: 'Açılış: {{time}}',
   openAllDay: '24 saat',
+  hours: 'Çalışma saatleri',
   showHours: 'Çalışma saatlerini gösterir',
   services: { barber: 'Hizmetler', pitch: 'Maç süreleri' },
   resources: { barber: 'Berberler', pitch: 'Sahalar' },
