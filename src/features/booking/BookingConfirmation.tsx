@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { FadeInDown, ZoomIn } from 'react-native-reanimated';
@@ -33,16 +33,15 @@ export function BookingConfirmation({
   const { t } = useTranslation();
   const promptForPush = usePushPrompt();
 
-  const openMyBookings = useEffectEvent(() => {
-    router.dismissTo('/bookings?period=upcoming');
-    showToast(t(isMoved ? 'booking.move.toast' : 'booking.confirmedToast'));
-    promptForPush();
-  });
   useEffect(() => {
     playSuccessHaptic();
-    const timer = setTimeout(() => openMyBookings(), DISPLAY_DURATION_MS);
+    const timer = setTimeout(() => {
+      router.dismissTo('/bookings?period=upcoming');
+      showToast(t(isMoved ? 'booking.move.toast' : 'booking.confirmedToast'));
+      promptForPush();
+    }, DISPLAY_DURATION_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [isMoved, promptForPush, t]);
 
   return (
     <Screen background="surface">

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Calendar from 'lucide-react-native/icons/calendar';
-import LandPlot from 'lucide-react-native/icons/land-plot';
+import Goal from 'lucide-react-native/icons/goal';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
@@ -35,7 +35,6 @@ export function BookingFacts({
 }: BookingFactsProps): ReactNode {
   const { t } = useTranslation();
   const minutes = (Date.parse(end) - Date.parse(start)) / MINUTE_MS;
-  const resourceHint = resourceName ? 'resourceLabel' : 'anyResourceHint';
   return (
     <>
       <FactRow
@@ -48,9 +47,13 @@ export function BookingFacts({
         )}
       />
       <FactRow
-        icon={business.type === 'pitch' ? LandPlot : User}
+        icon={business.type === 'pitch' ? Goal : User}
         title={resourceName ?? t('booking.anyResource')}
-        subtitle={t(`booking.${business.type}.${resourceHint}`)}
+        subtitle={t(
+          resourceName
+            ? `common.businessType.${business.type}`
+            : `booking.${business.type}.anyResourceHint`,
+        )}
       />
       <FactRow
         icon={MapPin}

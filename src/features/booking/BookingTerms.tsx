@@ -28,7 +28,7 @@ export function BookingTerms({
         <NoteRow
           icon={Undo2}
           text={t('booking.deadline', {
-            time: formatDateTime(cancelDeadline, 'medium'),
+            time: formatDateTime(cancelDeadline),
           })}
         />
       )}

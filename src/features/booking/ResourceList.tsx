@@ -1,11 +1,10 @@
-import LandPlot from 'lucide-react-native/icons/land-plot';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '@/components/Avatar';
 import { ChoiceRow } from '@/components/ChoiceRow';
 import { IconTile } from '@/components/IconTile';
 import { ListGroup } from '@/components/ListGroup';
+import { ResourceRow } from './ResourceRow';
 import type { BookingFlow } from './use-booking-flow';
 
 /** "Any" and each qualified resource. A choice advances to the slot grid at once. */
@@ -25,20 +24,13 @@ export function ResourceList({ flow }: { flow: BookingFlow }): ReactNode {
         isChecked={draft.resourceId === null}
         onPress={() => chooseResource(null)}
       />
-      {qualifiedResources.map(({ id, name, kind }) => (
-        <ChoiceRow
-          key={id}
-          role="radio"
-          title={name}
-          leading={
-            kind === 'pitch' ? (
-              <IconTile icon={LandPlot} tone="green" size={44} />
-            ) : (
-              <Avatar name={name} />
-            )
-          }
-          isChecked={draft.resourceId === id}
-          onPress={() => chooseResource(id)}
+      {qualifiedResources.map((resource) => (
+        <ResourceRow
+          key={resource.id}
+          resource={resource}
+          selection={flow.selection}
+          isChecked={draft.resourceId === resource.id}
+          onPress={() => chooseResource(resource.id)}
         />
       ))}
     </ListGroup>

@@ -15,14 +15,16 @@ import type { BookingFlow } from './use-booking-flow';
 /** Several services at a barbershop; one duration and the pitch at a pitch. */
 export function ServicesStep({ flow }: { flow: BookingFlow }): ReactNode {
   const { t } = useTranslation();
-  const { business, draft, qualifiedResources, updateDraft } = flow;
+  const { business, qualifiedResources, updateDraft } = flow;
   const isPitch = business.type === 'pitch';
-  const hasServices = draft.serviceIds.length > 0;
+  // Leaves out a chosen service that has since left the catalog.
+  const chosenIds = flow.services.map(({ id }) => id);
+  const hasServices = chosenIds.length > 0;
   const hasResource = qualifiedResources.length > 0;
 
   const toggleService = (serviceId: string): void => {
-    const otherIds = draft.serviceIds.filter((id) => id !== serviceId);
-    const toggledIds = draft.serviceIds.includes(serviceId)
+    const otherIds = chosenIds.filter((id) => id !== serviceId);
+    const toggledIds = chosenIds.includes(serviceId)
       ? otherIds
       : [...otherIds, serviceId];
     updateDraft({
@@ -58,7 +60,7 @@ export function ServicesStep({ flow }: { flow: BookingFlow }): ReactNode {
               t('common.duration', { minutes: service.durationMin }),
               formatLowestTotal([service]),
             )}
-            isChecked={draft.serviceIds.includes(service.id)}
+            isChecked={chosenIds.includes(service.id)}
             onPress={() => toggleService(service.id)}
           />
         ))}

@@ -1,27 +1,35 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { StackHeader } from '@/components/StackHeader';
+import { spacing } from '@/theme/tokens';
 import { joinDetails } from '@/utils/join-details';
 import type { BookingFlow } from './use-booking-flow';
 
 interface StepLayoutProps {
   flow: BookingFlow;
   title: string;
+  /** Above the content; it stays in place where the screen is tall enough. */
+  toolbar?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
 
+const MIN_HEIGHT_FOR_PINNED_TOOLBAR = 660;
+
 export function StepLayout({
   flow: { business, draft, resourceName, availabilityQuery, goBack },
   title,
+  toolbar,
   footer,
   children,
 }: StepLayoutProps): ReactNode {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
+  const isToolbarPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_TOOLBAR;
   const isTimeStep = draft.step === 'time';
   return (
     <Screen footer={footer} background={isTimeStep ? 'surface' : 'background'}>
@@ -38,9 +46,13 @@ export function StepLayout({
         onBack={goBack}
       />
       <Animated.View entering={FadeIn.duration(200)} style={styles.body}>
+        {isToolbarPinned && toolbar ? (
+          <View style={styles.toolbar}>{toolbar}</View>
+        ) : null}
         <ScrollContent
           onRefresh={isTimeStep ? availabilityQuery.refetch : undefined}
         >
+          {!isToolbarPinned && toolbar}
           {children}
         </ScrollContent>
       </Animated.View>
@@ -48,4 +60,7 @@ export function StepLayout({
   );
 }
 
-const styles = StyleSheet.create({ body: { flex: 1 } });
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  toolbar: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+});

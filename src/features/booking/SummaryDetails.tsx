@@ -1,5 +1,5 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import dayjs from 'dayjs';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -58,7 +58,7 @@ export function SummaryDetails({
         <NoteRow
           icon={CalendarClock}
           text={t('booking.move.previousTime', {
-            time: formatDateTime(movedBooking.start, 'medium'),
+            time: formatDateTime(movedBooking.start),
           })}
         />
       )}

@@ -8,8 +8,9 @@ import { Skeleton } from '@/components/Skeleton';
 import { SlotGridSkeleton } from '@/components/slots/SlotGridSkeleton';
 import { radius, spacing } from '@/theme/tokens';
 import { formatDateTime } from '@/utils/dates';
+import { AvailabilityStrip } from './AvailabilityStrip';
 import { ResourceChips } from './ResourceChips';
-import { findSlot } from './slot-lookup';
+import { findSlot, findVisibleDay } from './slot-lookup';
 import { SlotPicker } from './SlotPicker';
 import { StepLayout } from './StepLayout';
 import { TotalFooter } from './TotalFooter';
@@ -18,8 +19,11 @@ import type { BookingFlow } from './use-booking-flow';
 export function TimeStep({ flow }: { flow: BookingFlow }): ReactNode {
   const { t } = useTranslation();
   const { draft, movedBooking, selection, availabilityQuery } = flow;
-  const { slot } =
-    findSlot(availabilityQuery.data?.items ?? [], draft.start) ?? {};
+  const days = availabilityQuery.data?.items ?? [];
+  const day = findVisibleDay(days, draft);
+  const selectDate = (date: string): void =>
+    flow.updateDraft({ date, start: null });
+  const slot = findSlot(days, draft.start)?.slot;
   const freeSlot = slot?.status === 'free' ? slot : undefined;
   const isUnchangedMove =
     movedBooking !== undefined &&
@@ -30,6 +34,15 @@ export function TimeStep({ flow }: { flow: BookingFlow }): ReactNode {
     <StepLayout
       flow={flow}
       title={t(movedBooking ? 'booking.move.timeTitle' : 'booking.timeTitle')}
+      toolbar={
+        day && (
+          <AvailabilityStrip
+            days={days}
+            selectedDate={day.date}
+            onSelect={selectDate}
+          />
+        )
+      }
       footer={
         <TotalFooter
           flow={flow}
@@ -49,7 +62,16 @@ export function TimeStep({ flow }: { flow: BookingFlow }): ReactNode {
         <ResourceChips flow={flow} />
       )}
       <QueryContent query={availabilityQuery} skeleton={<TimeSkeleton />}>
-        {({ items }) => <SlotPicker flow={flow} days={items} />}
+        {() =>
+          day && (
+            <SlotPicker
+              flow={flow}
+              days={days}
+              day={day}
+              onSelectDate={selectDate}
+            />
+          )
+        }
       </QueryContent>
     </StepLayout>
   );

@@ -1,14 +1,11 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import type { SlotSelection } from '@/features/alerts/use-slot-alerts';
 import type {
-  Availability,
   BookableResource,
   BookedService,
   Booking,
   Business,
 } from '@/services/api/generated';
-import { getAvailabilityOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { navigateBack } from '@/utils/navigation';
 import {
   createDraft,
@@ -18,6 +15,10 @@ import {
   type BookingDraft,
   type BookingParams,
 } from './booking-draft';
+import {
+  useAvailabilityQuery,
+  type AvailabilityQuery,
+} from './use-availability-query';
 
 export interface BookingFlow {
   business: Business;
@@ -29,7 +30,7 @@ export interface BookingFlow {
   qualifiedResources: BookableResource[];
   /** Undefined when any of several resources may serve. */
   resourceName?: string;
-  availabilityQuery: UseQueryResult<Availability, unknown>;
+  availabilityQuery: AvailabilityQuery;
   updateDraft(changes: Partial<BookingDraft>): void;
   goForward(): void;
   goBack(): void;
@@ -65,15 +66,14 @@ export function useBookingFlow(
       ? movedBooking.resourceName
       : business.resources.find(({ id }) => id === resourceId)?.name;
 
-  const availabilityQuery = useQuery({
-    ...getAvailabilityOptions({
-      path: { businessId: business.id },
-      query: {
-        serviceIds: serviceIds.join(','),
-        resourceId: resourceId ?? undefined,
-        bookingId: movedBooking?.id,
-      },
-    }),
+  const selection = {
+    businessId: business.id,
+    serviceIds,
+    resourceId,
+    durationMin: services.reduce((sum, item) => sum + item.durationMin, 0),
+  };
+  const availabilityQuery = useAvailabilityQuery(selection, {
+    bookingId: movedBooking?.id,
     enabled: step === 'time' || step === 'summary',
   });
 
@@ -87,12 +87,7 @@ export function useBookingFlow(
     business,
     movedBooking,
     draft,
-    selection: {
-      businessId: business.id,
-      serviceIds,
-      resourceId,
-      durationMin: services.reduce((sum, item) => sum + item.durationMin, 0),
-    },
+    selection,
     services,
     qualifiedResources,
     resourceName,
