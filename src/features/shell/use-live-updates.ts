@@ -46,15 +46,15 @@ function useWatchedBusinessIds(): string[] {
   useEffect(() => {
     function updateBusinessIds(): void {
       const shownIds = listShownBusinessIds();
-      if (shownIds.some((id) => !businessIds.includes(id)))
-        setBusinessIds(shownIds);
+      setBusinessIds((watchedIds) =>
+        shownIds.every((id) => watchedIds.includes(id)) ? watchedIds : shownIds,
+      );
     }
-    updateBusinessIds();
     // The cache also emits while other components render, so the update is deferred.
     return queryClient
       .getQueryCache()
       .subscribe(notifyManager.batchCalls(updateBusinessIds));
-  }, [businessIds]);
+  }, []);
   return businessIds;
 }
 

@@ -58,8 +58,16 @@ export function startQueryPersistence(
   storage: CacheStorage,
   userId: string,
 ): () => Promise<void> {
+  let isStopped = false;
   const persister = createAsyncStoragePersister({
-    storage,
+    storage: {
+      getItem: (key) => storage.getItem(key),
+      removeItem: (key) => storage.removeItem(key),
+      // The persister throttles saves, so one can still be due after the cache is erased.
+      async setItem(key, json) {
+        if (!isStopped) await storage.setItem(key, json);
+      },
+    },
     key: STORAGE_KEY,
     serialize: serializeClient,
   });
@@ -75,6 +83,7 @@ export function startQueryPersistence(
   const restorationEnd = Promise.allSettled([restoration]);
 
   return async () => {
+    isStopped = true;
     unsubscribe();
     await restorationEnd;
     queryClient.clear();
