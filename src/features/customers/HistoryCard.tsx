@@ -6,26 +6,21 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
+import {
+  formatServiceNames,
+  STATUS_APPEARANCES,
+} from '@/features/agenda/booking-presentation';
 import { usePanel } from '@/features/panel/panel-context';
-import type { BookingStatus, PanelBooking } from '@/services/api/generated';
-import type { ToneName } from '@/theme/palette';
+import type { PanelBooking } from '@/services/api/generated';
 import { spacing } from '@/theme/tokens';
 import { formatDate, formatTime, getLocalDate } from '@/utils/dates';
 import { formatPrice } from '@/utils/money';
-
-const STATUS_TONES: Record<BookingStatus, ToneName> = {
-  confirmed: 'blue',
-  completed: 'green',
-  noshow: 'red',
-  cancelled: 'neutral',
-};
 
 /** One booking of a customer's history. It opens in the agenda for members who can see that. */
 export function HistoryCard({ booking }: { booking: PanelBooking }): ReactNode {
   const { t } = useTranslation();
   const { hasPermission } = usePanel();
   const { id, businessDate, start, status } = booking;
-  const serviceNames = booking.services.map(({ name }) => name).join(', ');
 
   const openInAgenda = (): void =>
     router.dismissTo({
@@ -43,13 +38,13 @@ export function HistoryCard({ booking }: { booking: PanelBooking }): ReactNode {
           {`${formatDate(getLocalDate(start), 'withYear')} · ${formatTime(start)}`}
         </AppText>
         <Badge
-          tone={STATUS_TONES[status]}
+          tone={STATUS_APPEARANCES[status].tone}
           label={t(`common.bookingStatus.${status}`)}
         />
       </View>
       <Row>
         <AppText variant="bodySmall" color="muted" style={styles.services}>
-          {`${serviceNames} · ${booking.resourceName}`}
+          {`${formatServiceNames(booking)} · ${booking.resourceName}`}
         </AppText>
         <AppText
           variant="label"

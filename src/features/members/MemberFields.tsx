@@ -6,6 +6,7 @@ import { Field } from '@/components/Field';
 import { FormTextField } from '@/components/FormTextField';
 import { ListGroup } from '@/components/ListGroup';
 import type { Permission } from '@/services/api/generated';
+import { toggleItem } from '@/utils/toggle-item';
 import { makeOptional, validateName } from '@/utils/validation';
 import { GRANTABLE_PERMISSIONS, sortPermissions } from './permissions';
 
@@ -33,11 +34,7 @@ export function MemberFields({
 
   // A fixed order lets the form see that toggling twice changed nothing.
   const togglePermission = (toggled: Permission): void =>
-    onChange(
-      permissions.includes(toggled)
-        ? permissions.filter((permission) => permission !== toggled)
-        : sortPermissions([...permissions, toggled]),
-    );
+    onChange(sortPermissions(toggleItem(permissions, toggled)));
 
   return (
     <>

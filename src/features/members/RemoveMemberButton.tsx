@@ -37,7 +37,7 @@ export function RemoveMemberButton({
       message: t(`members.${action}Message`, {
         name: formatMemberName(member),
       }),
-      confirmLabel: t(`members.${action}`),
+      confirmLabel: t(`members.${action}Confirm`),
       isDestructive: true,
     });
     if (isConfirmed)

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Row';
+import { usePanel } from '@/features/panel/panel-context';
 import { brandColors } from '@/theme/palette';
 import { useStyles } from './NotifyScreen.styles';
 
@@ -24,6 +25,7 @@ export function NotificationPreview({
 }: NotificationPreviewProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { businessName } = usePanel();
   return (
     <View role="group" aria-label={label} style={styles.preview}>
       <AppText variant="label" weight="medium" color="secondary">
@@ -42,7 +44,7 @@ export function NotificationPreview({
               {timeText}
             </AppText>
           </Row>
-          <AppText variant="label">{title}</AppText>
+          <AppText variant="label">{`${businessName}: ${title}`}</AppText>
           <AppText variant="bodySmall" color="secondary">
             {body}
           </AppText>

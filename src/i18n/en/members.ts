@@ -41,10 +41,12 @@ export const members: typeof source = {
   removeTitle: 'Remove this member?',
   removeMessage:
     '{{name}} will lose access to the panel. The bookings they added stay.',
+  removeConfirm: 'Remove',
   removed: 'Member removed',
   withdraw: 'Withdraw invitation',
   withdrawTitle: 'Withdraw this invitation?',
   withdrawMessage: '{{name}} will not join the team on signing in.',
+  withdrawConfirm: 'Withdraw',
   withdrawn: 'Invitation withdrawn',
   transfer: 'Transfer ownership',
   transferTitle: 'Transfer the business?',

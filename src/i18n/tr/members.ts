@@ -37,10 +37,12 @@ export const members = {
   removeTitle: 'Ekipten çıkarılsın mı?',
   removeMessage:
     '{{name}} paneli artık açamaz. Eklediği randevular yerinde kalır.',
+  removeConfirm: 'Çıkar',
   removed: 'Ekipten çıkarıldı',
   withdraw: 'Daveti geri çek',
   withdrawTitle: 'Davet geri çekilsin mi?',
   withdrawMessage: '{{name}} giriş yaptığında ekibe katılmaz.',
+  withdrawConfirm: 'Geri çek',
   withdrawn: 'Davet geri çekildi',
   transfer: 'İşletmeyi devret',
   transferTitle: 'İşletme devredilsin mi?',
