@@ -1,0 +1,37 @@
+import { expect } from '../support/fixtures.ts';
+
+/** The path of a business's slot grid, by default for its first service. */
+export function getGridPath(business, service = business.services[0]) {
+  return `/book/${business.id}?serviceIds=${service.id}&step=time`;
+}
+
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getFreeSlot(page, time) {
+  return page.getByRole('radio', { name: new RegExp(`^${time}`) });
+}
+
+export function getFreeSlots(page) {
+  return getFreeSlot(page, '\\d\\d:\\d\\d');
+}
+
+export function getTakenSlot(page, time) {
+  return page.getByRole('checkbox', { name: `${time}, dolu` });
+}
+
+export function selectDate(page, date) {
+  return page.getByRole('radio', { name: date }).click();
+}
+
+export async function openSummary(page, time) {
+  await getFreeSlot(page, time).click();
+  await getButton(page, 'Devam').click();
+}
+
+/** Waits for My bookings to show a card with `timeRange`. */
+export async function expectBookingCard(page, timeRange) {
+  await expect(page).toHaveURL(/\/bookings/);
+  await expect(page.getByRole('button', { name: timeRange })).toBeVisible();
+}

@@ -1,0 +1,77 @@
+import {
+  createTestBusiness,
+  createTestPitch,
+  createTestUser,
+  postBooking,
+} from '../../server/test/factories.ts';
+import { MONDAY, toInstant, TUESDAY } from '../../server/test/time.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { expectBookingCard, getButton, openSummary } from './booking-page.ts';
+
+test('acceptance check 7: an hour before the start there is Call but no Cancel', async ({
+  server,
+  openApp,
+}) => {
+  const business = await createTestBusiness(server, { cancelCutoffMin: 120 });
+  const user = await createTestUser(server);
+  await postBooking(user, business, toInstant(MONDAY, '09:00')).expect(201);
+
+  const page = await openApp({ user, path: '/bookings' });
+
+  await expect(getButton(page, 'Ara')).toBeVisible();
+  await expect(getButton(page, 'İptal et')).toBeHidden();
+});
+
+test('rescheduling shows the changed price first, then moves the booking', async ({
+  server,
+  openApp,
+}) => {
+  const pitch = await createTestPitch(server);
+  await pitch.owner.api
+    .post(`${pitch.panelPath}/price-rules`)
+    .send({
+      serviceId: pitch.services[0].id,
+      weekdays: [2],
+      startTime: '19:00',
+      endTime: '23:00',
+      priceKurus: 300000,
+    })
+    .expect(201);
+  const user = await createTestUser(server);
+  await postBooking(user, pitch, toInstant(TUESDAY, '18:30')).expect(201);
+  const page = await openApp({ user, path: '/bookings' });
+
+  await page.getByRole('button', { name: '18:30 – 19:30' }).click();
+  await getButton(page.getByRole('dialog'), 'Değiştir').click();
+  await openSummary(page, '19:00');
+  await expect(
+    page.getByText('Yeni toplam: ₺3.000 (önceki: ₺2.400)'),
+  ).toBeVisible();
+  await getButton(page, 'Onayla').click();
+
+  await expectBookingCard(page, /₺3\.000.*19:00 – 20:00/);
+  await expect(page.getByRole('tab', { name: 'Yaklaşan (1)' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a past booking is booked again in four taps, with the same barber', async ({
+  server,
+  openApp,
+}) => {
+  const business = await createTestBusiness(server, {
+    resourceNames: ['Emre', 'Hakan'],
+  });
+  const user = await createTestUser(server);
+  await postBooking(user, business, toInstant(MONDAY, '10:00'), {
+    resourceId: business.resources[1].id,
+  }).expect(201);
+  server.clock.setTime(TUESDAY, '08:00');
+  const page = await openApp({ user, path: '/bookings' });
+  await page.getByRole('tab', { name: 'Geçmiş' }).click();
+
+  await getButton(page, 'Tekrar randevu al').click();
+  await openSummary(page, '15:00');
+  await getButton(page, 'Onayla').click();
+
+  await expectBookingCard(page, /15:00 – 15:30.*Hakan/);
+});
