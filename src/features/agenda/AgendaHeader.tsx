@@ -1,7 +1,7 @@
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { DatePickerSheet } from '@/components/DatePickerSheet';
@@ -10,7 +10,7 @@ import { Row } from '@/components/Row';
 import { BusinessSwitcher } from '@/features/panel/BusinessSwitcher';
 import type { Agenda } from '@/services/api/generated';
 import { createStyleHook } from '@/theme/create-style-hook';
-import { spacing } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { addDays, formatDate, listWeekDates } from '@/utils/dates';
 import { formatBookingCount } from './booking-presentation';
 import { DayButton } from './DayButton';
@@ -24,6 +24,8 @@ interface AgendaHeaderProps {
   onDateChange(date: string): void;
 }
 
+const MIN_WIDTH_WITH_LARGE_TITLE = 360;
+
 export function AgendaHeader({
   date,
   currentDate,
@@ -32,6 +34,7 @@ export function AgendaHeader({
 }: AgendaHeaderProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_WITH_LARGE_TITLE;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const bookingCount = findDay(agenda, date)?.bookings.length;
 
@@ -51,7 +54,7 @@ export function AgendaHeader({
       <Row gap="xxs" style={styles.titleRow}>
         <AppText
           role="heading"
-          variant="title"
+          variant={isNarrow ? 'heading' : 'title'}
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.3}
@@ -110,6 +113,11 @@ const useStyles = createStyleHook(({ palette }) => ({
     paddingLeft: spacing.gutter,
     paddingRight: spacing.sm,
   },
-  weekStrip: { flexDirection: 'row', marginHorizontal: spacing.md },
+  weekStrip: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '92%',
+    minWidth: 7 * MIN_TOUCH_SIZE,
+  },
   fill: { flex: 1 },
 }));

@@ -37,10 +37,14 @@ export function CalendarScreen(): ReactNode {
   const [resourceId, setResourceId] = useState<string>();
   const monday = addDays(getMonday(currentDate), 7 * weekOffset);
   const weekQuery = useAgendaWeek(monday);
+  const currentWeek = useAgendaWeek(currentDate).data;
 
   const allDays =
     weekQuery.data?.days.filter(({ date }) => date >= monday) ?? [];
-  const resources = listResources(allDays);
+  // While another week loads, the filter keeps the resources of the current one.
+  const resources = listResources(
+    weekQuery.data ? allDays : (currentWeek?.days ?? []),
+  );
   const resource = resources.find(({ id }) => id === resourceId);
   const days = resource
     ? allDays.map((day) => filterDayByResource(day, resource.id))

@@ -35,6 +35,7 @@ export const agenda: typeof source = {
     singleVisitHistory: '1 visit · {{noShowCount}} missed',
     firstVisit: 'First visit',
     openCustomer: 'Opens the customer’s history',
+    customPrice: 'Custom price',
     blocked: 'Blocked in the app',
     markCompleted: 'Mark completed',
     markNoShow: 'No-show',

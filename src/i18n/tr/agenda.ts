@@ -33,6 +33,7 @@ export const agenda = {
     singleVisitHistory: '1 ziyaret · {{noShowCount}} gelmedi',
     firstVisit: 'İlk ziyaret',
     openCustomer: 'Müşterinin geçmişini açar',
+    customPrice: 'Özel fiyat',
     blocked: 'Uygulamada engelli',
     markCompleted: 'Tamamlandı',
     markNoShow: 'Gelmedi',

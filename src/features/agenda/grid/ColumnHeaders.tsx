@@ -76,9 +76,9 @@ const useStyles = createStyleHook(({ palette }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: spacing.xs,
     minHeight: MIN_TOUCH_SIZE,
-    paddingLeft: spacing.xs,
+    paddingHorizontal: spacing.xs,
   },
   text: { flex: 1 },
 }));

@@ -42,8 +42,8 @@ export function DraggedBlock({
   };
   useAnimatedReaction(
     () => dropPosition.get()?.top ?? top,
-    (nextTop) => {
-      if (nextTop !== dropTop) scheduleOnRN(showDropTop, nextTop);
+    (nextTop, previousTop) => {
+      if (nextTop !== (previousTop ?? top)) scheduleOnRN(showDropTop, nextTop);
     },
   );
   const positionStyle = useAnimatedStyle(() => {
@@ -97,6 +97,9 @@ const useStyles = createStyleHook(({ palette }) => ({
     left: 0,
     borderRadius: radius.sm,
     backgroundColor: palette.surface,
+    outlineWidth: 2,
+    outlineStyle: 'solid',
+    outlineColor: palette.accent,
     boxShadow: palette.floatingShadow,
     pointerEvents: 'none',
   },

@@ -12,6 +12,7 @@ import type { PanelBooking } from '@/services/api/generated';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { spacing } from '@/theme/tokens';
 import { formatDate, formatTimeRange } from '@/utils/dates';
+import { joinDetails } from '@/utils/join-details';
 import {
   getBookingOrigin,
   ORIGIN_APPEARANCES,
@@ -30,6 +31,10 @@ export function BookingSummary({
   const styles = useStyles();
   const { t } = useTranslation();
   const origin = getBookingOrigin(booking);
+  const servicesTotalKurus = booking.services.reduce(
+    (sum, { priceKurus }) => sum + priceKurus,
+    0,
+  );
   return (
     <Card style={styles.card}>
       <View>
@@ -43,19 +48,22 @@ export function BookingSummary({
           />
         </View>
         <AppText variant="bodySmall" color="muted">
-          {`${formatDate(booking.businessDate)} · ${booking.resourceName}`}
+          {joinDetails(formatDate(booking.businessDate), booking.resourceName)}
         </AppText>
       </View>
       <PriceBreakdown
         services={booking.services}
         totalKurus={booking.totalKurus}
       />
-      <View style={styles.row}>
+      <View style={styles.footer}>
         <Badge
           label={t(`agenda.source.${origin}`)}
           tone="neutral"
           icon={ORIGIN_APPEARANCES[origin].icon}
         />
+        {booking.totalKurus !== servicesTotalKurus && (
+          <Badge label={t('agenda.sheet.customPrice')} tone="amber" />
+        )}
         {booking.isCustomerBlocked && (
           <Badge label={t('agenda.sheet.blocked')} tone="red" icon={Ban} />
         )}
@@ -84,5 +92,15 @@ const useStyles = createStyleHook(({ palette }) => ({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  editButton: { marginVertical: -10, marginRight: -spacing.md },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  editButton: {
+    marginLeft: 'auto',
+    marginVertical: -10,
+    marginRight: -spacing.md,
+  },
 }));

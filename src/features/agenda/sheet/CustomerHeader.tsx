@@ -56,7 +56,9 @@ export function CustomerHeader({
     <>
       <Avatar name={customerName || '?'} size={48} />
       <View style={styles.text}>
-        <AppText variant="heading">{name}</AppText>
+        <AppText variant="heading" numberOfLines={3}>
+          {name}
+        </AppText>
         <AppText variant="bodySmall" color="muted">
           {historyText}
         </AppText>
@@ -74,7 +76,9 @@ export function CustomerHeader({
           style={styles.identity}
         >
           {identity}
-          <ChevronRight size={18} color={palette.textMuted} />
+          <View>
+            <ChevronRight size={18} color={palette.textMuted} />
+          </View>
         </Touchable>
       ) : (
         <View style={styles.identity}>{identity}</View>
