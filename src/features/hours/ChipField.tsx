@@ -4,14 +4,19 @@ import { Field, type FieldProps } from '@/components/Field';
 import { Row } from '@/components/Row';
 
 interface ChipFieldProps extends FieldProps {
+  gap?: 'xs' | 'sm';
   children: ReactNode;
 }
 
 /** A form field whose chips wrap onto further lines. */
-export function ChipField({ children, ...props }: ChipFieldProps): ReactNode {
+export function ChipField({
+  gap = 'sm',
+  children,
+  ...props
+}: ChipFieldProps): ReactNode {
   return (
     <Field {...props}>
-      <Row role="group" aria-label={props.label} gap="sm" style={styles.chips}>
+      <Row role="group" aria-label={props.label} gap={gap} style={styles.chips}>
         {children}
       </Row>
     </Field>

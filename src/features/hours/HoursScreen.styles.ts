@@ -2,5 +2,5 @@ import { createStyleHook } from '@/theme/create-style-hook';
 import { spacing } from '@/theme/tokens';
 
 export const useStyles = createStyleHook(() => ({
-  tabs: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  tabs: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 }));

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/Chip';
+import { spacing } from '@/theme/tokens';
 import { formatWeekday, WEEKDAYS } from '@/utils/dates';
 import { ChipField } from './ChipField';
 import { TimeRangeFields } from './TimeRangeFields';
@@ -25,6 +27,7 @@ export function WeeklyPeriodFields({
       <ChipField
         label={t('hours.weekdays.label')}
         error={hasWeekdays ? undefined : error}
+        gap="xs"
       >
         {WEEKDAYS.map((day) => (
           <Chip
@@ -32,6 +35,7 @@ export function WeeklyPeriodFields({
             role="checkbox"
             label={formatWeekday(day, 'weekdayShort')}
             aria-label={formatWeekday(day)}
+            style={styles.weekday}
             isSelected={value.weekdays.includes(day)}
             onPress={() =>
               onChange({ ...value, weekdays: toggleItem(value.weekdays, day) })
@@ -47,3 +51,7 @@ export function WeeklyPeriodFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  weekday: { paddingHorizontal: spacing.xs },
+});
