@@ -17,8 +17,7 @@ jest.mock(
 );
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
-  ...jest.requireActual('./bottom-sheet-mock'),
-  default: jest.requireActual('./bottom-sheet-mock').BottomSheet,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 jest.mock('expo-router', () => jest.requireActual('./router-mock'));
 jest.mock('@react-navigation/native', () => ({

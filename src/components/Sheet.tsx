@@ -1,20 +1,11 @@
 import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetFooter,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
-  type BottomSheetFooterProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import {
-  useEffect,
-  useRef,
-  useState,
-  use,
-  createContext,
-  type ReactNode,
-} from 'react';
+import { useEffect, useRef, use, createContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, StyleSheet, Pressable, Keyboard } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -42,13 +33,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-interface SheetContextValue {
-  footer?: ReactNode;
-  requestClose?(): void;
-  setFooterHeight?(height: number): void;
-}
-
-const SheetContext = createContext<SheetContextValue>({});
+const RequestCloseContext = createContext<(() => void) | null>(null);
 
 // The sheet's drag starts only on a vertical move, so that rows inside can scroll sideways.
 const DRAG_THRESHOLD: [number, number] = [-8, 8];
@@ -65,7 +50,6 @@ export function Sheet({
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
   useScrollToFocusedInput(scrollRef, contentRef);
@@ -80,7 +64,7 @@ export function Sheet({
 
   return (
     <Portal>
-      <SheetContext value={{ footer, requestClose, setFooterHeight }}>
+      <RequestCloseContext value={requestClose}>
         <KeyboardAvoidingView
           role="dialog"
           aria-modal
@@ -102,7 +86,6 @@ export function Sheet({
               backdropComponent={Backdrop}
               backgroundComponent={null}
               handleComponent={Handle}
-              footerComponent={footer ? Footer : undefined}
               style={styles.sheet}
             >
               <BottomSheetScrollView
@@ -129,15 +112,23 @@ export function Sheet({
                     </Row>
                   )}
                   {children}
-                  <View
-                    style={{ height: footer ? footerHeight : insets.bottom }}
-                  />
+                  {!footer && <View style={{ height: insets.bottom }} />}
                 </View>
               </BottomSheetScrollView>
             </BottomSheet>
           </View>
+          {footer ? (
+            <View
+              style={[
+                styles.footer,
+                { paddingBottom: spacing.md + insets.bottom },
+              ]}
+            >
+              {footer}
+            </View>
+          ) : null}
         </KeyboardAvoidingView>
-      </SheetContext>
+      </RequestCloseContext>
     </Portal>
   );
 }
@@ -145,7 +136,7 @@ export function Sheet({
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { requestClose } = use(SheetContext);
+  const requestClose = use(RequestCloseContext);
   return (
     <BottomSheetBackdrop
       {...props}
@@ -173,22 +164,6 @@ function Handle(): ReactNode {
   return <View style={useStyles().handle} />;
 }
 
-function Footer(props: BottomSheetFooterProps): ReactNode {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const { footer, setFooterHeight } = use(SheetContext);
-  return (
-    <BottomSheetFooter {...props}>
-      <View
-        onLayout={(event) => setFooterHeight?.(event.nativeEvent.layout.height)}
-        style={[styles.footer, { paddingBottom: spacing.md + insets.bottom }]}
-      >
-        {footer}
-      </View>
-    </BottomSheetFooter>
-  );
-}
-
 const useStyles = createStyleHook(({ palette }) => ({
   fill: { flex: 1 },
   backdrop: { backgroundColor: palette.backdrop },
@@ -205,12 +180,18 @@ const useStyles = createStyleHook(({ palette }) => ({
     borderRadius: radius.full,
     backgroundColor: palette.borderStrong,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  content: {
+    gap: spacing.md,
+    paddingBottom: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+  },
   closeButton: { marginRight: -spacing.md },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: palette.border,
     backgroundColor: palette.surface,
   },
 }));
