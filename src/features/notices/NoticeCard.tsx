@@ -37,9 +37,11 @@ export function NoticeCard({ notice, onPress }: NoticeCardProps): ReactNode {
   const { palette } = useAppTheme();
   const { kind, title, body, read, target } = notice;
   const time = formatTime(notice.sentAt);
+  // The text of every other kind already names the business.
+  const sender = kind === 'broadcast' && notice.businessName;
   const isUpcomingSlot =
     target.type === 'slot' && Date.parse(target.start) > Date.now();
-  const label = [!read && t('notices.unread'), title, body, time]
+  const label = [!read && t('notices.unread'), sender, title, body, time]
     .filter(Boolean)
     .join(', ');
 
@@ -73,6 +75,11 @@ export function NoticeCard({ notice, onPress }: NoticeCardProps): ReactNode {
         <AppText variant="bodySmall" color={read ? 'muted' : 'secondary'}>
           {body}
         </AppText>
+        {sender && (
+          <AppText variant="label" color="violet">
+            {sender}
+          </AppText>
+        )}
         {isUpcomingSlot && (
           <Row gap="xs">
             <AppText variant="label" color="accent">

@@ -81,6 +81,14 @@ test('labels only unread notices as unread', async () => {
   expect(unreadNotice).toHaveTextContent(/Booking confirmed/);
 });
 
+test('names the business that sent a broadcast', async () => {
+  renderInbox([
+    createNotice({ kind: 'broadcast', businessName: 'Moda Arena' }),
+  ]);
+
+  expect(await screen.findByText('Moda Arena')).toBeOnTheScreen();
+});
+
 test('marks an opened notice as read', async () => {
   const listWrites = renderInbox([createNotice()]);
 
@@ -108,7 +116,7 @@ test('opens a notice offline without a write', async () => {
 
   await userEvent.press(notice);
 
-  expect(router.navigate).toHaveBeenCalledWith({
+  expect(router.push).toHaveBeenCalledWith({
     pathname: '/bookings',
     params: { bookingId: 'booking-1' },
   });

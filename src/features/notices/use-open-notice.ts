@@ -1,13 +1,16 @@
 import { onlineManager, useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { useCallback } from 'react';
 import { showToast } from '@/components/toast-store';
-import { openPanel } from '@/features/panel/panel-navigation';
+import { openCustomerSide, openPanel } from '@/features/panel/panel-navigation';
 import { i18n } from '@/i18n';
 import type { AgendaTarget, NoticeTarget } from '@/services/api/generated';
 import { markNoticeReadMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { PushData } from '@/services/device/push';
-import { findMembership } from '@/services/session/session-store';
+import {
+  findMembership,
+  useSessionStore,
+} from '@/services/session/session-store';
 
 function openAgenda({ businessId, date, bookingId }: AgendaTarget): void {
   const membership = findMembership(businessId);
@@ -19,19 +22,24 @@ function openAgenda({ businessId, date, bookingId }: AgendaTarget): void {
   else showToast(i18n.t('errors.forbidden'), 'error');
 }
 
+function openCustomerScreen(href: Href): void {
+  if (useSessionStore.getState().side === 'panel') openCustomerSide(href);
+  else router.push(href);
+}
+
 function openTarget(target: NoticeTarget): void {
   switch (target.type) {
     case 'agenda':
       return openAgenda(target);
     case 'booking':
-      return router.navigate({
+      return openCustomerScreen({
         pathname: '/bookings',
         params: { bookingId: target.bookingId },
       });
     case 'business':
-      return router.push(`/business/${target.businessId}`);
+      return openCustomerScreen(`/business/${target.businessId}`);
     case 'slot':
-      return router.push({
+      return openCustomerScreen({
         pathname: `/book/${target.businessId}`,
         params: {
           serviceIds: target.serviceIds.join(','),

@@ -70,11 +70,23 @@ export function PushPromptDialog({ onClose }: { onClose(): void }): ReactNode {
       }
     >
       {isMember ? (
-        <IconPoint icon={Store} text={t('notices.push.staffBenefit')} />
+        <IconPoint
+          icon={Store}
+          tone="green"
+          text={t('notices.push.staffBenefit')}
+        />
       ) : (
-        <IconPoint icon={AlarmClock} text={t('notices.push.reminderBenefit')} />
+        <IconPoint
+          icon={AlarmClock}
+          tone="green"
+          text={t('notices.push.reminderBenefit')}
+        />
       )}
-      <IconPoint icon={Zap} text={t('notices.push.freedBenefit')} />
+      <IconPoint
+        icon={Zap}
+        tone="amber"
+        text={t('notices.push.freedBenefit')}
+      />
       <Card isFlush>
         <ChoiceRow
           title={t('notices.push.broadcastChoice')}

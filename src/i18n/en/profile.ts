@@ -33,7 +33,7 @@ export const profile: typeof source = {
   privacy: {
     title: 'Privacy notice',
     intro:
-      "We use your data only to manage your bookings. We don't sell it or track you for advertising. This notice is given under Turkey's Personal Data Protection Law No. 6698 (KVKK).",
+      "We use your data only for the purposes below. We don't sell it or track you for advertising. This notice is given under Turkey's Personal Data Protection Law No. 6698 (KVKK).",
     controller: 'Data controller',
     sections: {
       collected: {

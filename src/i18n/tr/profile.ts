@@ -31,7 +31,7 @@ export const profile = {
   privacy: {
     title: 'Aydınlatma metni',
     intro:
-      'Verilerini yalnızca randevularını yönetmek için kullanırız. Satmayız, reklam için izlemeyiz. Bu metin 6698 sayılı Kişisel Verilerin Korunması Kanunu (KVKK) kapsamında hazırlandı.',
+      'Verilerini yalnızca aşağıdaki amaçlarla kullanırız. Satmayız, reklam için izlemeyiz. Bu metin 6698 sayılı Kişisel Verilerin Korunması Kanunu (KVKK) kapsamında hazırlandı.',
     controller: 'Veri sorumlusu',
     sections: {
       collected: {
