@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
@@ -6,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
+import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { usePanel } from '@/features/panel/panel-context';
@@ -14,6 +16,9 @@ import { formatRelativeDate } from '@/utils/dates';
 import { callPhone } from '@/utils/links';
 import { useStyles } from './CustomerScreen.styles';
 import { formatCustomerName, formatCustomerPhone } from './format';
+
+/** A longer name is set in smaller type. */
+const MAX_TITLE_LENGTH = 20;
 
 /** The customer's identity, with the Call and New booking buttons. */
 export function CustomerProfile({
@@ -41,7 +46,10 @@ export function CustomerProfile({
       <Row gap="lg">
         <Avatar name={name} size={64} tone={isBlocked ? 'red' : 'accent'} />
         <View style={styles.identity}>
-          <AppText role="heading" variant="title">
+          <AppText
+            role="heading"
+            variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          >
             {formatCustomerName(customer)}
           </AppText>
           <AppText variant="bodySmall" color="secondary" selectable>
@@ -53,6 +61,11 @@ export function CustomerProfile({
                 date: formatRelativeDate(lastVisitDate, 'withYear'),
               })}
             </AppText>
+          )}
+          {isBlocked && (
+            <Row>
+              <Badge tone="red" icon={Ban} label={t('customers.blocked')} />
+            </Row>
           )}
         </View>
       </Row>

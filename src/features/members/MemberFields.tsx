@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Callout } from '@/components/Callout';
 import { ChoiceRow } from '@/components/ChoiceRow';
 import { Field } from '@/components/Field';
 import { FormTextField } from '@/components/FormTextField';
@@ -29,7 +30,7 @@ export function MemberFields({
   } = useController({
     control,
     name: 'permissions',
-    rules: { required: t('members.permissionRequired') },
+    rules: { required: true },
   });
 
   // A fixed order lets the form see that toggling twice changed nothing.
@@ -46,10 +47,11 @@ export function MemberFields({
         autoCapitalize="words"
         autoComplete="off"
       />
-      <Field
-        label={t('members.permissionsTitle')}
-        error={fieldState.error?.message}
-      >
+      <Field label={t('members.permissionsTitle')}>
+        {/* Above the list, whose end is outside the sheet's viewport. */}
+        {fieldState.invalid && (
+          <Callout tone="red" message={t('members.permissionRequired')} />
+        )}
         <ListGroup>
           {GRANTABLE_PERMISSIONS.map((permission) => (
             <ChoiceRow

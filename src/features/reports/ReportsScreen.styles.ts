@@ -6,7 +6,7 @@ export const useStyles = createStyleHook(({ palette }) => ({
   stack: { gap: spacing.md },
   statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   // A card grows with its figure, and the row wraps rather than clip a long one.
-  statistic: { flexGrow: 1, minWidth: '40%' },
+  statistic: { flexGrow: 1, minWidth: '47%' },
   statisticText: { gap: spacing.xxs },
   cardHeading: {
     flexDirection: 'row',

@@ -44,7 +44,7 @@ test.each([
   [12.5, 'Revenue: ₺650, Up 12.5%'],
   [-8, 'Revenue: ₺650, Down 8%'],
   [0, 'Revenue: ₺650, No change'],
-  [null, 'Revenue: ₺650, None in prior period'],
+  [null, 'Revenue: ₺650, No prior revenue'],
 ])('a change of %s reads "%s"', async (revenueChangePercent, expectedLabel) => {
   await renderReport({ revenueChangePercent });
 

@@ -57,7 +57,8 @@ export function ReportsScreen(): ReactNode {
           />
         }
       >
-        <ChipRow>
+        {/* The key scrolls the row back to the chip of a newly picked range. */}
+        <ChipRow key={isCustom ? `${range.from}/${range.to}` : 'presets'}>
           {isCustom && (
             <Chip
               label={formatDateRange(range.from, range.to)}

@@ -24,8 +24,8 @@ export const customers: typeof source = {
   noteHint: 'Only your team sees the note, never the customer.',
   editTitle: 'Edit customer',
   name: 'Full name',
-  block: 'Block booking in the app',
-  blockHint: 'They are asked to call you instead.',
+  block: 'Block customer',
+  blockHint: 'They must call you to book.',
   blockTitle: 'Block this customer?',
   blockMessage:
     '{{name}} will not be able to book in the app and will be asked to call you. Existing bookings stay.',

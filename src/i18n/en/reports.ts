@@ -15,7 +15,7 @@ export const reports: typeof source = {
   increase: 'Up {{percent}}',
   decrease: 'Down {{percent}}',
   unchanged: 'No change',
-  noPreviousRevenue: 'None in prior period',
+  noPreviousRevenue: 'No prior revenue',
   occupancy: 'Occupancy',
   bookingCount_one: '{{count}} booking',
   bookingCount_other: '{{count}} bookings',

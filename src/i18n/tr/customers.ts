@@ -22,8 +22,8 @@ export const customers = {
   noteHint: 'Notu yalnızca ekibin görür, müşteri görmez.',
   editTitle: 'Müşteriyi düzenle',
   name: 'Ad soyad',
-  block: 'Uygulamadan randevuyu engelle',
-  blockHint: 'Randevu için seni araması istenir.',
+  block: 'Müşteriyi engelle',
+  blockHint: 'Uygulamadan randevu alamaz, seni arar.',
   blockTitle: 'Müşteri engellensin mi?',
   blockMessage:
     '{{name}} uygulamadan yeni randevu alamaz ve seni araması istenir. Mevcut randevuları iptal olmaz.',

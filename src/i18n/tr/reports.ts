@@ -13,7 +13,7 @@ export const reports = {
   increase: '{{percent}} artış',
   decrease: '{{percent}} düşüş',
   unchanged: 'Değişim yok',
-  noPreviousRevenue: 'Önceki dönem: gelir yok',
+  noPreviousRevenue: 'Öncesinde gelir yok',
   occupancy: 'Doluluk',
   bookingCount_one: '{{count}} randevu',
   bookingCount_other: '{{count}} randevu',

@@ -1,0 +1,39 @@
+import { readFile } from 'node:fs/promises';
+import { postManualBooking } from '../../server/test/factories.ts';
+import { MONDAY, toInstant } from '../../server/test/time.ts';
+
+export function openTab(page, name) {
+  return page.getByRole('tab', { name }).click();
+}
+
+export function confirmDialog(page, name) {
+  return page
+    .getByRole('alertdialog')
+    .getByRole('button', { name, exact: true })
+    .click();
+}
+
+/** Records a manual booking on Monday, already marked with `status`. The clock must be past `time`. */
+export async function createMarkedBooking(business, time, status, overrides) {
+  const { body } = await postManualBooking(
+    business,
+    toInstant(MONDAY, time),
+    overrides,
+  ).expect(201);
+  await business.owner.api
+    .patch(`${business.panelPath}/bookings/${body.id}`)
+    .send({ status })
+    .expect(200);
+}
+
+/** Presses an export button and returns the shared file. */
+export async function exportFile(page, buttonName) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: buttonName }).click(),
+  ]);
+  return {
+    name: download.suggestedFilename(),
+    bytes: await readFile(await download.path()),
+  };
+}
