@@ -10,6 +10,8 @@ export interface EditorActionsProps {
   onDelete?(): void;
   isSaving?: boolean;
   isDeleting?: boolean;
+  /** The edit changes an unsaved form and sends no request. */
+  isDraft?: boolean;
 }
 
 /** The footer of a sheet that edits one item. */
@@ -18,6 +20,7 @@ export function EditorActions({
   onDelete,
   isSaving,
   isDeleting,
+  isDraft,
 }: EditorActionsProps): ReactNode {
   const { t } = useTranslation();
   return (
@@ -28,16 +31,16 @@ export function EditorActions({
           variant="destructive"
           isBusy={isDeleting}
           isDisabled={isSaving}
-          requiresConnection
+          requiresConnection={!isDraft}
           onPress={onDelete}
           style={styles.deleteButton}
         />
       )}
       <Button
-        label={t('common.save')}
+        label={t(isDraft ? 'common.done' : 'common.save')}
         isBusy={isSaving}
         isDisabled={isDeleting}
-        requiresConnection
+        requiresConnection={!isDraft}
         onPress={onSave}
         style={styles.saveButton}
       />

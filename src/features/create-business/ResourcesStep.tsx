@@ -63,6 +63,7 @@ export function ResourcesStep({
           onSave={({ name }) => editor.save({ name })}
           onDelete={editor.item && editor.remove}
           onClose={editor.close}
+          isDraft
         />
       )}
     </>

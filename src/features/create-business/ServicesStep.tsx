@@ -59,6 +59,7 @@ export function ServicesStep({
           onSave={editor.save}
           onDelete={editor.item && editor.remove}
           onClose={editor.close}
+          isDraft
         />
       )}
     </>

@@ -56,7 +56,11 @@ export function BreakSheet({
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
       footer={
-        <EditorActions onSave={submit} onDelete={recurringBreak && onDelete} />
+        <EditorActions
+          isDraft
+          onSave={submit}
+          onDelete={recurringBreak && onDelete}
+        />
       }
     >
       {!recurringBreak && (

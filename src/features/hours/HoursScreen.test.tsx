@@ -135,6 +135,17 @@ test("one barber's closed time can run past midnight", async () => {
   });
 });
 
+test('refuses a closed time that has already ended', async () => {
+  renderHours();
+  await openClosureSheet();
+  await pressControl('Time range', 'tab');
+  Date.now.mockReturnValue(Date.parse('2027-01-12T11:00:00Z'));
+
+  await pressControl('Save');
+
+  expect(await screen.findByText(/already passed/)).toBeOnTheScreen();
+});
+
 test('deletes a holiday after confirmation', async () => {
   const requests = renderHours();
   await pressControl('Holidays', 'tab');

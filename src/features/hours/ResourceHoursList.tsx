@@ -23,9 +23,10 @@ export function ResourceHoursList({
     const days = weeklyHours
       ? formatWeekdays(weeklyHours.map(({ day }) => day)) || t('common.closed')
       : t('hours.resource.followsBusiness');
-    return breaks.length === 0
-      ? days
-      : `${days}\n${t('hours.resource.breakCount', { breakCount: breaks.length })}`;
+    const breakLabels = breaks.map(
+      ({ label }) => label || t('hours.breaks.untitled'),
+    );
+    return [days, breakLabels.join(', ')].filter(Boolean).join('\n');
   };
 
   if (resources.length === 0) {

@@ -35,7 +35,7 @@ test('a preset fills in a break', async () => {
 
   await pressControl('Add a break');
   await pressControl('Friday prayer');
-  await pressControl('Save');
+  await pressControl('Done');
   await screen.findByText('Fri · 13:00 – 14:00');
   await pressControl('Save');
 
@@ -55,7 +55,7 @@ test('refuses a break that ends when it starts', async () => {
   await pressControl('Add a break');
   await pickHour('Until: 13:00', '12');
 
-  await pressControl('Save');
+  await pressControl('Done');
 
   expect(
     await screen.findByText('The start and end must differ.'),

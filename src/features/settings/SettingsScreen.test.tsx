@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { createErrorReply, mockApi } from '@test/api-mock';
+import { BARBERSHOP } from '@test/booking-replies';
 import { PANEL_PATH, replyWithAffectedBooking } from '@test/catalog-fixtures';
 import { fillField, listWrites, pressControl } from '@test/editor-steps';
 import { OWNER_MEMBERSHIP, renderScreen } from '@test/render-screen';
@@ -12,15 +13,7 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 const BUSINESS = {
-  id: 'business-1',
-  type: 'barber',
-  name: 'Usta Makas',
-  phone: '+902163450000',
-  address: 'Moda Caddesi No: 48',
-  district: 'Kadıköy',
-  lat: 40.9833,
-  lng: 29.0256,
-  photoUrl: null,
+  ...BARBERSHOP,
   slotStepMin: 30,
   cancelCutoffMin: 120,
   isListed: true,

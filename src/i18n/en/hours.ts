@@ -62,7 +62,6 @@ export const hours: typeof source = {
     followsBusiness: 'Same hours as the business',
     followsBusinessHint: 'Turn off to choose separate days and hours.',
     withinBusinessHours: 'Customers can only book while the business is open.',
-    breakCount: 'Breaks: {{breakCount}}',
   },
   breaks: {
     title: 'Breaks',

@@ -61,7 +61,6 @@ export const hours = {
     followsBusinessHint: 'Kendi günlerini ve saatlerini seçmek için kapat.',
     withinBusinessHours:
       'Yalnızca işletmenin de açık olduğu saatlere randevu alınır.',
-    breakCount: 'Mola: {{breakCount}}',
   },
   breaks: {
     title: 'Molalar',
