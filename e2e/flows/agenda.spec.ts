@@ -129,7 +129,7 @@ test('swipes change the day and the week, and an empty cell starts a booking', a
 
   await swipe(page, 'right');
   await expect(getHeading(page, '10 Ocak Pazar')).toBeVisible();
-  await expect(page.getByText('Bu gün kapalı')).toBeVisible();
+  await expect(page.getByText('İşletme kapalı')).toBeVisible();
 
   await swipe(page, 'left');
   await expect(getHeading(page, '11 Ocak Pazartesi')).toBeVisible();

@@ -12,7 +12,6 @@ import type { Agenda } from '@/services/api/generated';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { addDays, formatDate, listWeekDates } from '@/utils/dates';
-import { formatBookingCount } from './booking-presentation';
 import { DayButton } from './DayButton';
 import { SwipeArea } from './timeline/SwipeArea';
 import { findDay } from './use-agenda-week';
@@ -46,7 +45,7 @@ export function AgendaHeader({
         </View>
         {bookingCount !== undefined && (
           <Badge
-            label={formatBookingCount(bookingCount)}
+            label={t('agenda.bookingCount', { count: bookingCount })}
             tone={bookingCount > 0 ? 'accent' : 'neutral'}
           />
         )}

@@ -185,3 +185,22 @@ test('a failed load can be retried', async () => {
     await screen.findByRole('heading', { name: 'Hakan' }),
   ).toBeOnTheScreen();
 });
+
+test('the bookingId parameter opens a booking that is no longer on the agenda', async () => {
+  mockApi({
+    [AGENDA_ROUTE]: createAgendaReply(),
+    'GET /panel/businesses/business-1/bookings/booking-1': createAgendaBooking({
+      status: 'cancelled',
+      allowedStatuses: [],
+      visitCount: 0,
+      noShowCount: 0,
+    }),
+  });
+
+  renderScreen(<AgendaScreen />, {
+    membership: OWNER_MEMBERSHIP,
+    params: { bookingId: 'booking-1' },
+  });
+
+  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+});

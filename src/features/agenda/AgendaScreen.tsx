@@ -103,7 +103,7 @@ export function AgendaScreen(): ReactNode {
         </Animated.View>
         {date !== currentDate && (
           <ReturnButton
-            label={t('agenda.goToToday')}
+            label={t('common.today')}
             onPress={() => showDate(currentDate)}
           />
         )}

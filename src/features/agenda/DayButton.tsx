@@ -8,7 +8,6 @@ import { createStyleHook } from '@/theme/create-style-hook';
 import { radius, spacing } from '@/theme/tokens';
 import { formatDate } from '@/utils/dates';
 import { playSelectionHaptic } from '@/utils/haptics';
-import { formatBookingCount } from './booking-presentation';
 
 interface DayButtonProps {
   date: string;
@@ -35,7 +34,7 @@ export function DayButton({
     formatDate(date),
     isCurrent && t('common.today'),
     day?.isClosed && t('common.closed'),
-    bookingCount > 0 && formatBookingCount(bookingCount),
+    bookingCount > 0 && t('agenda.bookingCount', { count: bookingCount }),
   ]
     .filter(Boolean)
     .join(', ');

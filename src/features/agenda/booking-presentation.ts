@@ -6,7 +6,6 @@ import Globe from 'lucide-react-native/icons/globe';
 import UserX from 'lucide-react-native/icons/user-x';
 import X from 'lucide-react-native/icons/x';
 import { formatCustomerName } from '@/features/manual-booking/labels';
-import { i18n } from '@/i18n';
 import type { PanelBooking } from '@/services/api/generated';
 import type { ToneName } from '@/theme/palette';
 
@@ -47,11 +46,4 @@ export function getCustomerLabel(booking: PanelBooking): string {
 
 export function formatServiceNames({ services }: PanelBooking): string {
   return services.map(({ name }) => name).join(', ');
-}
-
-// Hermes has no Intl.PluralRules, which the plural forms of i18next need.
-export function formatBookingCount(bookingCount: number): string {
-  if (bookingCount === 0) return i18n.t('agenda.noBookings');
-  if (bookingCount === 1) return i18n.t('agenda.singleBooking');
-  return i18n.t('agenda.bookingCount', { bookingCount });
 }

@@ -12,7 +12,6 @@ import { IconButton } from '@/components/IconButton';
 import { QueryContent } from '@/components/QueryContent';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
-import { formatBookingCount } from '@/features/agenda/booking-presentation';
 import { ReturnButton } from '@/features/agenda/ReturnButton';
 import { SwipeArea } from '@/features/agenda/timeline/SwipeArea';
 import { TimelineSkeleton } from '@/features/agenda/timeline/TimelineSkeleton';
@@ -66,7 +65,9 @@ export function CalendarScreen(): ReactNode {
             color="muted"
             maxFontSizeMultiplier={1.3}
           >
-            {weekQuery.data ? formatBookingCount(countBookings(days)) : ' '}
+            {weekQuery.data
+              ? t('agenda.bookingCount', { count: countBookings(days) })
+              : ' '}
           </AppText>
         </View>
         <IconButton

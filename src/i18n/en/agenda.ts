@@ -1,11 +1,10 @@
 import type { agenda as source } from '../tr/agenda';
 
 export const agenda: typeof source = {
-  bookingCount: '{{bookingCount}} bookings',
-  singleBooking: '1 booking',
-  noBookings: 'No bookings',
+  bookingCount_one: '{{count}} booking',
+  bookingCount_other: '{{count}} bookings',
+  bookingCount_zero: 'No bookings',
   pickDate: 'Pick a date',
-  goToToday: 'Back to today',
   addBooking: 'Add booking',
   now: 'Now: {{time}}',
   inactiveResource: 'Inactive',
@@ -31,8 +30,8 @@ export const agenda: typeof source = {
   },
   sheet: {
     title: 'Booking',
-    history: '{{visitCount}} visits · {{noShowCount}} missed',
-    singleVisitHistory: '1 visit · {{noShowCount}} missed',
+    history_one: '{{count}} visit · {{noShowCount}} missed',
+    history_other: '{{count}} visits · {{noShowCount}} missed',
     firstVisit: 'First visit',
     openCustomer: 'Opens the customer’s history',
     customPrice: 'Custom price',

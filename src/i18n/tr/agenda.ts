@@ -1,9 +1,8 @@
 export const agenda = {
-  bookingCount: '{{bookingCount}} randevu',
-  singleBooking: '1 randevu',
-  noBookings: 'Randevu yok',
+  bookingCount_one: '{{count}} randevu',
+  bookingCount_other: '{{count}} randevu',
+  bookingCount_zero: 'Randevu yok',
   pickDate: 'Tarih seç',
-  goToToday: 'Bugüne dön',
   addBooking: 'Randevu ekle',
   now: 'Şu an: {{time}}',
   inactiveResource: 'Pasif',
@@ -13,7 +12,7 @@ export const agenda = {
     off_shift: 'Mesai dışı',
   },
   closedDay: {
-    title: 'Bu gün kapalı',
+    title: 'İşletme kapalı',
     hint: 'Başka bir gün seç ya da yana kaydır.',
   },
   noResources: {
@@ -29,8 +28,8 @@ export const agenda = {
   },
   sheet: {
     title: 'Randevu',
-    history: '{{visitCount}} ziyaret · {{noShowCount}} gelmedi',
-    singleVisitHistory: '1 ziyaret · {{noShowCount}} gelmedi',
+    history_one: '{{count}} ziyaret · {{noShowCount}} gelmedi',
+    history_other: '{{count}} ziyaret · {{noShowCount}} gelmedi',
     firstVisit: 'İlk ziyaret',
     openCustomer: 'Müşterinin geçmişini açar',
     customPrice: 'Özel fiyat',

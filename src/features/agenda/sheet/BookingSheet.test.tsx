@@ -137,3 +137,22 @@ test('offline, the booking from the agenda can still be read', () => {
 
   expect(screen.getByText('10:00 – 10:30')).toBeOnTheScreen();
 });
+
+test.each([
+  ['Move', 'Move booking'],
+  ['Edit', 'Edit services and price'],
+])('%s opens the sheet "%s"', async (label, expectedTitle) => {
+  await renderSheet();
+
+  await pressButton(label);
+
+  expect(
+    await screen.findByRole('heading', { name: expectedTitle }),
+  ).toBeOnTheScreen();
+});
+
+test('a total that differs from the services is labelled', async () => {
+  await renderSheet({ totalKurus: 20000 });
+
+  expect(screen.getByText('Custom price')).toBeOnTheScreen();
+});

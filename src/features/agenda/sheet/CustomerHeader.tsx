@@ -31,9 +31,7 @@ interface CustomerHeaderProps {
 
 function formatHistory({ visitCount, noShowCount }: CustomerHistory): string {
   if (visitCount + noShowCount === 0) return i18n.t('agenda.sheet.firstVisit');
-  return visitCount === 1
-    ? i18n.t('agenda.sheet.singleVisitHistory', { noShowCount })
-    : i18n.t('agenda.sheet.history', { visitCount, noShowCount });
+  return i18n.t('agenda.sheet.history', { count: visitCount, noShowCount });
 }
 
 export function CustomerHeader({
