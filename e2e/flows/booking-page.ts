@@ -1,4 +1,21 @@
+import { createTestPitch } from '../../server/test/factories.ts';
 import { expect } from '../support/fixtures.ts';
+
+/** A 60-minute match costs ₺2.400, and ₺3.000 from 19:00 on Monday and Tuesday. */
+export async function createPitchWithEveningPrice(server) {
+  const pitch = await createTestPitch(server);
+  await pitch.owner.api
+    .post(`${pitch.panelPath}/price-rules`)
+    .send({
+      serviceId: pitch.services[0].id,
+      weekdays: [1, 2],
+      startTime: '19:00',
+      endTime: '02:00',
+      priceKurus: 300000,
+    })
+    .expect(201);
+  return pitch;
+}
 
 /** The path of a business's slot grid, by default for its first service. */
 export function getGridPath(business, service = business.services[0]) {

@@ -13,6 +13,7 @@ import {
 } from '../../server/test/time.ts';
 import { expect, test } from '../support/fixtures.ts';
 import {
+  createPitchWithEveningPrice,
   expectBookingCard,
   getButton,
   getFreeSlot,
@@ -190,17 +191,7 @@ test("a price rule's slots show and charge its price", async ({
   server,
   openApp,
 }) => {
-  const pitch = await createTestPitch(server);
-  await pitch.owner.api
-    .post(`${pitch.panelPath}/price-rules`)
-    .send({
-      serviceId: pitch.services[0].id,
-      weekdays: [1],
-      startTime: '19:00',
-      endTime: '02:00',
-      priceKurus: 300000,
-    })
-    .expect(201);
+  const pitch = await createPitchWithEveningPrice(server);
   const user = await createTestUser(server);
   const page = await openApp({ user, path: getGridPath(pitch) });
 

@@ -1,12 +1,16 @@
 import {
   createTestBusiness,
-  createTestPitch,
   createTestUser,
   postBooking,
 } from '../../server/test/factories.ts';
 import { MONDAY, toInstant, TUESDAY } from '../../server/test/time.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { expectBookingCard, getButton, openSummary } from './booking-page.ts';
+import {
+  createPitchWithEveningPrice,
+  expectBookingCard,
+  getButton,
+  openSummary,
+} from './booking-page.ts';
 
 test('acceptance check 7: an hour before the start there is Call but no Cancel', async ({
   server,
@@ -26,17 +30,7 @@ test('rescheduling shows the changed price first, then moves the booking', async
   server,
   openApp,
 }) => {
-  const pitch = await createTestPitch(server);
-  await pitch.owner.api
-    .post(`${pitch.panelPath}/price-rules`)
-    .send({
-      serviceId: pitch.services[0].id,
-      weekdays: [2],
-      startTime: '19:00',
-      endTime: '23:00',
-      priceKurus: 300000,
-    })
-    .expect(201);
+  const pitch = await createPitchWithEveningPrice(server);
   const user = await createTestUser(server);
   await postBooking(user, pitch, toInstant(TUESDAY, '18:30')).expect(201);
   const page = await openApp({ user, path: '/bookings' });

@@ -67,7 +67,7 @@ test("shows each barber's first free slot", async () => {
 
   await press('button', 'Continue');
 
-  expect(await screen.findAllByText('Earliest: Today 14:00')).toHaveLength(2);
+  expect(await screen.findAllByText('Next: Today 14:00')).toHaveLength(2);
 });
 
 test('skips the staff step when one barber qualifies', async () => {

@@ -26,7 +26,10 @@ export function BookingScreen(): ReactNode {
     enabled: bookingId !== '',
   });
   const business = businessQuery.data;
-  const movedBooking = bookingQuery.data;
+  // The draft copies the booking, so a cached one that staff have since changed is not used.
+  const movedBooking = bookingQuery.isFetchedAfterMount
+    ? bookingQuery.data
+    : undefined;
   const isReady = bookingId ? movedBooking : business?.services.length;
 
   if (business && isReady) {
@@ -48,7 +51,9 @@ export function BookingScreen(): ReactNode {
         <QueryContent query={businessQuery}>
           {({ phone }) =>
             bookingId ? (
-              <QueryContent query={bookingQuery}>{() => null}</QueryContent>
+              <QueryContent query={{ ...bookingQuery, data: movedBooking }}>
+                {() => null}
+              </QueryContent>
             ) : (
               <EmptyState
                 icon={CalendarOff}

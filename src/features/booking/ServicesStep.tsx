@@ -6,6 +6,7 @@ import { ChoiceRow } from '@/components/ChoiceRow';
 import { ListGroup } from '@/components/ListGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { joinDetails } from '@/utils/join-details';
+import { toggleItem } from '@/utils/toggle-item';
 import { formatLowestTotal } from './lowest-total';
 import { ResourceList } from './ResourceList';
 import { StepLayout } from './StepLayout';
@@ -23,12 +24,8 @@ export function ServicesStep({ flow }: { flow: BookingFlow }): ReactNode {
   const hasResource = qualifiedResources.length > 0;
 
   const toggleService = (serviceId: string): void => {
-    const otherIds = chosenIds.filter((id) => id !== serviceId);
-    const toggledIds = chosenIds.includes(serviceId)
-      ? otherIds
-      : [...otherIds, serviceId];
     updateDraft({
-      serviceIds: isPitch ? [serviceId] : toggledIds,
+      serviceIds: isPitch ? [serviceId] : toggleItem(chosenIds, serviceId),
       resourceId: null,
       start: null,
     });

@@ -45,7 +45,7 @@ export function SlotPicker({
     freeDays.find((other) => other.date > day.date) ?? freeDays.at(-1);
   const freeDayAction = nearestFreeDay && {
     label: t('booking.day.goToFreeDay', {
-      date: formatRelativeDate(nearestFreeDay.date),
+      date: formatRelativeDate(nearestFreeDay.date, 'short'),
     }),
     onPress: () => onSelectDate(nearestFreeDay.date),
   };

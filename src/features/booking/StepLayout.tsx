@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
@@ -8,6 +8,7 @@ import { StackHeader } from '@/components/StackHeader';
 import { spacing } from '@/theme/tokens';
 import { joinDetails } from '@/utils/join-details';
 import type { BookingFlow } from './use-booking-flow';
+import { useIsShortScreen } from './use-is-short-screen';
 
 interface StepLayoutProps {
   flow: BookingFlow;
@@ -18,8 +19,6 @@ interface StepLayoutProps {
   children: ReactNode;
 }
 
-const MIN_HEIGHT_FOR_PINNED_TOOLBAR = 660;
-
 export function StepLayout({
   flow: { business, draft, resourceName, availabilityQuery, goBack },
   title,
@@ -28,8 +27,7 @@ export function StepLayout({
   children,
 }: StepLayoutProps): ReactNode {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
-  const isToolbarPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_TOOLBAR;
+  const isToolbarPinned = !useIsShortScreen();
   const isTimeStep = draft.step === 'time';
   return (
     <Screen footer={footer} background={isTimeStep ? 'surface' : 'background'}>

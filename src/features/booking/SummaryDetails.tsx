@@ -13,6 +13,7 @@ import { BookingFacts } from './BookingFacts';
 import { BookingTerms } from './BookingTerms';
 import { NoteRow } from './NoteRow';
 import type { BookingFlow } from './use-booking-flow';
+import { useIsShortScreen } from './use-is-short-screen';
 
 interface SummaryDetailsProps {
   flow: BookingFlow;
@@ -28,6 +29,7 @@ export function SummaryDetails({
   cancelCutoffMin,
 }: SummaryDetailsProps): ReactNode {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   const pricedServices = services.map((service, index) => ({
     ...service,
     priceKurus: slot.servicePricesKurus[index] ?? service.priceKurus,
@@ -37,7 +39,9 @@ export function SummaryDetails({
   return (
     <>
       <Card isFlush>
-        <BusinessCover business={business} style={styles.cover} />
+        {!isShortScreen && (
+          <BusinessCover business={business} style={styles.cover} />
+        )}
         <View style={styles.facts}>
           <BookingFacts
             business={business}

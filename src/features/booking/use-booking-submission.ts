@@ -2,7 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { isAxiosError } from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { getErrorCode } from '@/services/api/errors';
+import { showToast } from '@/components/toast-store';
+import { getErrorCode, getErrorMessage } from '@/services/api/errors';
 import {
   createBooking,
   rescheduleBooking,
@@ -63,8 +64,9 @@ export function useBookingSubmission(
     async onError(refusal) {
       const code = getErrorCode(refusal);
       if (!code || !HANDLED_ERROR_CODES.includes(code)) return;
-      await availabilityQuery.refetch();
-      playErrorHaptic();
+      const { isError } = await availabilityQuery.refetch();
+      if (isError) showToast(getErrorMessage(refusal), 'error');
+      else playErrorHaptic();
     },
   });
 

@@ -10,7 +10,7 @@ export const useStyles = createStyleHook(({ palette }) => ({
   },
   text: { flex: 1, gap: spacing.xxs },
   titleRow: { alignItems: 'flex-start' },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

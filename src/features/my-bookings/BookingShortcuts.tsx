@@ -7,7 +7,7 @@ import Share from 'lucide-react-native/icons/share';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import type { Booking } from '@/services/api/generated';
@@ -79,11 +79,17 @@ interface ShortcutProps {
   onPress(): void;
 }
 
+const MIN_SHORTCUT_WIDTH = 64;
+
 function Shortcut({ icon: Icon, label, onPress }: ShortcutProps): ReactNode {
   const styles = useStyles();
   const { palette } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   return (
-    <Touchable onPress={onPress} style={styles.shortcut}>
+    <Touchable
+      onPress={onPress}
+      style={[styles.shortcut, { flexBasis: MIN_SHORTCUT_WIDTH * fontScale }]}
+    >
       <Icon size={20} color={palette.accent} />
       <AppText variant="caption" weight="semibold" color="accent" isCentered>
         {label}
@@ -96,10 +102,8 @@ const useStyles = createStyleHook(({ palette }) => ({
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   shortcut: {
     flexGrow: 1,
-    minWidth: 72,
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
     borderRadius: radius.control,
     backgroundColor: palette.tones.accent.tint,
