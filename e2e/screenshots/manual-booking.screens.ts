@@ -107,6 +107,7 @@ test('manual booking states', async ({
     .getByRole('radio', { name: /\b12\b/ })
     .first()
     .click();
+  await page.getByRole('progressbar').scrollIntoViewIfNeeded();
   await capture(page, 'manual-booking-loading');
 
   await failRequests(page, server, /\/slots$/);
@@ -119,7 +120,9 @@ test('manual booking states', async ({
 
   await disconnectApi(page, server);
   await getButton(page, t('common.retry')).click();
-  await expect(page.getByText(t('common.states.offlineBanner'))).toBeVisible();
+  await expect(
+    page.getByRole('alert').getByText(t('common.states.offlineBanner')),
+  ).toBeVisible();
   await capture(page, 'manual-booking-offline');
 
   const emptyBusiness = await createTestBusiness(server, {
@@ -189,8 +192,11 @@ test('move and edit sheets', async ({
   await expect(page.getByRole('radio', { name: /90 dakika/ })).toBeVisible();
   await capture(page, 'manual-booking-edit');
 
-  await page.getByRole('radio', { name: /90 dakika/ }).click();
   await page.getByLabel(t('manualBooking.edit.price')).fill('abc');
   await getButton(page, t('common.save')).click();
   await capture(page, 'manual-booking-edit-invalid');
+
+  await page.getByRole('radio', { name: /90 dakika/ }).click();
+  await expect(page.getByText(t('manualBooking.edit.taken'))).toBeVisible();
+  await capture(page, 'manual-booking-edit-overlap');
 });

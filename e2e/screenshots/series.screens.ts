@@ -40,7 +40,9 @@ test('series list and sheet', async ({ openApp, server, demo, capture, t }) => {
     .getByRole('button', { name: t('series.end.action') })
     .click();
   await page.getByRole('button', { name: t('common.close') }).click();
-  await expect(page.getByText(t('common.states.offlineBanner'))).toBeVisible();
+  await expect(
+    page.getByRole('alert').getByText(t('common.states.offlineBanner')),
+  ).toBeVisible();
   await capture(page, 'series-offline');
 });
 
@@ -68,6 +70,9 @@ test('new series', async ({ openApp, server, capture, locale, t }) => {
   await page
     .getByRole('button', { name: t('common.select'), exact: true })
     .click();
+  await page.getByRole('tablist').last().scrollIntoViewIfNeeded();
+  await capture(page, 'series-form-schedule');
+
   await saveButton.click();
   await capture(page, 'series-form-invalid');
 

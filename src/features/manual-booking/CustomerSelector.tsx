@@ -102,6 +102,6 @@ export function CustomerSelector({
 
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  field: { flexGrow: 1, flexBasis: 160 },
+  field: { flexGrow: 1, flexBasis: 150 },
   clearButton: { marginRight: -spacing.md, marginVertical: -spacing.xs },
 });

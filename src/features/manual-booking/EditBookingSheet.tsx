@@ -65,6 +65,8 @@ export function EditBookingSheet({
   });
   const isPriceTyped = Boolean(form.formState.dirtyFields.price);
   const areServicesChanged = serviceIds.join() !== booking.serviceIds.join();
+  // A no-show does not block its time, so it may overlap.
+  const isOverlapping = quote?.isTaken && booking.status !== 'noshow';
   const servicesKurus = quote?.services.reduce(
     (sum, { priceKurus }) => sum + priceKurus,
     0,
@@ -87,7 +89,7 @@ export function EditBookingSheet({
           {serviceIds.length === 0 && (
             <Callout tone="amber" message={t('manualBooking.noService')} />
           )}
-          {areServicesChanged && quote?.isTaken && (
+          {isOverlapping && (
             <Callout
               tone="red"
               icon={CircleAlert}
@@ -97,7 +99,7 @@ export function EditBookingSheet({
           {!quote && <QuoteNotice query={quoteQuery} />}
           <Button
             label={t('common.save')}
-            isDisabled={!quote}
+            isDisabled={!quote || isOverlapping}
             isBusy={isUpdating}
             requiresConnection
             onPress={submit}

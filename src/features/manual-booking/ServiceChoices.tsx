@@ -5,6 +5,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { usePanel } from '@/features/panel/panel-context';
 import type { BookedService } from '@/services/api/generated';
 import { formatPrice } from '@/utils/money';
+import { toggleItem } from '@/utils/toggle-item';
 
 interface ServiceChoicesProps {
   services: BookedService[];
@@ -20,12 +21,6 @@ export function ServiceChoices({
 }: ServiceChoicesProps): ReactNode {
   const { t } = useTranslation();
   const isSingleChoice = usePanel().businessType === 'pitch';
-  const selectService = (id: string): void => {
-    if (isSingleChoice) onChange([id]);
-    else if (selectedIds.includes(id))
-      onChange(selectedIds.filter((selectedId) => selectedId !== id));
-    else onChange([...selectedIds, id]);
-  };
   return (
     <ListGroup>
       {services.map(({ id, name, durationMin, priceKurus }) => (
@@ -35,7 +30,9 @@ export function ServiceChoices({
           title={name}
           subtitle={`${t('common.duration', { minutes: durationMin })} · ${formatPrice(priceKurus)}`}
           isChecked={selectedIds.includes(id)}
-          onPress={() => selectService(id)}
+          onPress={() =>
+            onChange(isSingleChoice ? [id] : toggleItem(selectedIds, id))
+          }
         />
       ))}
     </ListGroup>

@@ -1,14 +1,14 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { DateField } from '@/components/DateField';
 import { Field } from '@/components/Field';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TimeField } from '@/components/TimeField';
 import type { Series } from '@/services/api/generated';
-import { radius, spacing } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 import { addDays, formatWeekday, getToday, WEEKDAYS } from '@/utils/dates';
 
 /** `startTime` is empty until it is picked. */
@@ -23,12 +23,16 @@ interface ScheduleFieldsProps {
 }
 
 const DEFAULT_WEEK_COUNT = 8;
+/** Below this window width, the weekdays take two rows. */
+const SINGLE_ROW_WIDTH = 7 * (MIN_TOUCH_SIZE + spacing.xs) + 2 * spacing.gutter;
 
 export function ScheduleFields({
   schedule,
   onChange,
 }: ScheduleFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < SINGLE_ROW_WIDTH * fontScale;
   const update = (changes: Partial<SeriesSchedule>): void =>
     onChange({ ...schedule, ...changes });
   const defaultEndDate = addDays(
@@ -51,7 +55,7 @@ export function ScheduleFields({
               aria-label={formatWeekday(weekday)}
               isSelected={weekday === schedule.weekday}
               onPress={() => update({ weekday })}
-              style={styles.weekday}
+              style={[styles.weekday, isNarrow && styles.quarter]}
             />
           ))}
         </View>
@@ -103,9 +107,11 @@ const styles = StyleSheet.create({
   weekdays: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   weekday: {
     flexGrow: 1,
-    paddingHorizontal: spacing.xs,
+    flexBasis: MIN_TOUCH_SIZE,
+    paddingHorizontal: 0,
     borderRadius: radius.control,
   },
+  quarter: { flexGrow: 0, flexBasis: '23.5%' },
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   timeField: { flexGrow: 1, flexBasis: 135 },
   dateField: { flexGrow: 1, flexBasis: 190 },

@@ -21,6 +21,9 @@ export function SeriesFooter({
   const { t } = useTranslation();
   const weekCount = preview?.occurrences.length ?? 0;
   const freeCount = weekCount - (preview?.conflictCount ?? 0);
+  const patternText = schedule.startTime
+    ? formatPattern(schedule)
+    : t('manualBooking.time.choose');
   return (
     <>
       {preview && freeCount === 0 && (
@@ -28,13 +31,11 @@ export function SeriesFooter({
       )}
       <SubmitBar
         title={
-          schedule.startTime
-            ? formatPattern(schedule)
-            : t('manualBooking.time.choose')
+          preview
+            ? t('series.preview.freeWeeks', { freeCount, weekCount })
+            : patternText
         }
-        subtitle={
-          preview && t('series.preview.freeWeeks', { freeCount, weekCount })
-        }
+        subtitle={preview && patternText}
         label={t('common.save')}
         isDisabled={freeCount === 0}
         {...props}

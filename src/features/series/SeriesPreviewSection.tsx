@@ -40,7 +40,7 @@ export function SeriesPreviewSection({
                 <ListRow
                   leading={<IconTile icon={CalendarCheck} />}
                   title={t('series.preview.firstBooking', {
-                    date: formatDate(firstFree.date, 'medium'),
+                    date: formatDate(firstFree.date, 'short'),
                   })}
                   subtitle={
                     isOpenEnded ? t('series.preview.extended') : undefined
@@ -52,7 +52,7 @@ export function SeriesPreviewSection({
                   conflict && (
                     <ListRow
                       key={date}
-                      title={formatDate(date, 'medium')}
+                      title={formatDate(date)}
                       trailing={
                         <Badge
                           tone="red"

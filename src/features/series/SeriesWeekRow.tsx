@@ -33,7 +33,7 @@ export function SeriesWeekRow({
 
   return (
     <ListRow
-      title={formatDate(booking.businessDate, 'medium')}
+      title={date}
       titleColor={isSkipped ? 'muted' : 'default'}
       subtitle={`${formatTimeRange(booking.start, booking.end)} · ${formatPrice(booking.totalKurus)}`}
       trailing={
