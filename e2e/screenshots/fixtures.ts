@@ -57,6 +57,8 @@ export const test = flowTest.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   capture: async ({}, use, { project }) => {
     await use(async (page, stateName) => {
+      // A phone has no hover state.
+      await page.mouse.move(0, 0);
       for (const colorScheme of ['dark', 'light']) {
         await page.emulateMedia({ colorScheme });
         await waitForStableLayout(page);
