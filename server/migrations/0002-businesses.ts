@@ -33,6 +33,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       slot_step_min integer not null check (slot_step_min in (15, 30, 60)),
       cancel_cutoff_min integer not null default 120,
       photo_id uuid,
+      schedule_version uuid not null default gen_random_uuid(),
       search_text text not null
         generated always as (normalize_search_text(name || ' ' || district)) stored,
       created_at timestamptz not null,
@@ -137,5 +138,37 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       check (start_at < end_at)
     );
     create index on closures (business_id, end_at);
+
+    -- schedule_version identifies one state of a business's settings, hours and
+    -- catalog, and validates the servers' caches. It is random, because a counter
+    -- would repeat the value of a transaction that rolled back.
+    create function replace_schedule_version() returns trigger language plpgsql as $$
+    begin
+      if tg_table_name = 'businesses' then
+        update businesses set schedule_version = default where id = new.id;
+      elsif tg_table_name = 'resource_versions' then
+        update businesses set schedule_version = default where id = (
+          select business_id from resources where id = coalesce(new.resource_id, old.resource_id)
+        );
+      else
+        update businesses set schedule_version = default
+        where id = coalesce(new.business_id, old.business_id);
+      end if;
+      return null;
+    end $$;
+
+    create trigger schedule_changed after update on businesses
+      for each row when (old.schedule_version = new.schedule_version)
+      execute function replace_schedule_version();
+    create trigger schedule_changed after insert or update or delete on hours_versions
+      for each row execute function replace_schedule_version();
+    create trigger schedule_changed after insert or update or delete on resources
+      for each row execute function replace_schedule_version();
+    create trigger schedule_changed after insert or update or delete on resource_versions
+      for each row execute function replace_schedule_version();
+    create trigger schedule_changed after insert or update or delete on services
+      for each row execute function replace_schedule_version();
+    create trigger schedule_changed after insert or update or delete on price_rules
+      for each row execute function replace_schedule_version();
   `.execute(db);
 }

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { Database } from '../../src/db/database.ts';
-import { getSchedule } from '../../src/features/availability/repository.ts';
+import { getSchedule } from '../../src/features/availability/schedule-cache.ts';
 import type { Schedule } from '../../src/features/availability/schedule.ts';
 import { insertBusiness } from '../../src/features/businesses/repository.ts';
 import { setUpBusiness } from '../../src/features/businesses/setup.ts';

@@ -1,4 +1,9 @@
-import { publishEvents } from '../features/events/publish-events.ts';
+import { sql } from 'kysely';
+import type { ScheduleKey } from '../features/availability/schedule.ts';
+import {
+  createPublishExpression,
+  type ChangeEvent,
+} from '../features/events/publish-events.ts';
 import { createNotFoundError } from '../http/errors.ts';
 import type { Database } from './database.ts';
 
@@ -11,27 +16,27 @@ import type { Database } from './database.ts';
 export function withBusinessLock<Result>(
   db: Database,
   businessId: string,
-  write: (transaction: Database) => Promise<Result>,
+  write: (transaction: Database, scheduleKey: ScheduleKey) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (transaction) => {
-    await lockBusiness(transaction, businessId);
-    const result = await write(transaction);
-    await publishEvents(transaction, [{ topic: 'business', id: businessId }]);
-    return result;
+    const scheduleKey = await lockBusiness(transaction, businessId, [
+      { topic: 'business', id: businessId },
+    ]);
+    return write(transaction, scheduleKey);
   });
 }
 
-/** Takes the lock alone, for a write that depends on availability but does not change it. */
+/** Without `events`, for a write that depends on availability but does not change it. */
 export async function lockBusiness(
   transaction: Database,
   businessId: string,
-): Promise<void> {
-  const business = await transaction
-    .selectFrom('businesses')
-    .select('id')
-    .where('id', '=', businessId)
-    .where('archivedAt', 'is', null)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (!business) throw createNotFoundError('businessId', businessId);
+  events: ChangeEvent[] = [],
+): Promise<ScheduleKey> {
+  const { rows } = await sql<ScheduleKey>`
+    select id as business_id, schedule_version, ${createPublishExpression(events)}
+    from businesses where id = ${businessId} and archived_at is null
+    for no key update
+  `.execute(transaction);
+  if (!rows[0]) throw createNotFoundError('businessId', businessId);
+  return rows[0];
 }

@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { withPreparedStatements } from './prepared-statements.ts';
 import type { AccountTables } from './tables/accounts.ts';
 import type { BookingTables } from './tables/bookings.ts';
 import type { BusinessTables } from './tables/businesses.ts';
@@ -23,6 +24,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // JIT compilation costs more than any of these short queries.
+    options: '-c jit=off',
   });
   // Without these listeners, a dropped connection terminates the process.
   pool.on('error', (err) => logger.warn({ err }, 'Idle connection failed'));
@@ -34,7 +37,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

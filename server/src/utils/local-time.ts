@@ -79,6 +79,27 @@ export function getSpanMin(startTime: string, endTime: string): number {
   return spanMin > 0 ? spanMin : spanMin + DAY_MIN;
 }
 
+// Date's own formatting would be the largest cost of a slot grid or an agenda.
+const dateByEpochDay = new Map<number, string>();
+const TIME_BY_MINUTE_OF_DAY = Array.from({ length: DAY_MIN }, (_, minute) =>
+  new Date(minute * MINUTE_MS).toISOString().slice(10),
+);
+
+/** The UTC date (YYYY-MM-DD) of an instant. */
 function formatUtcDate(instantMs: number): string {
-  return new Date(instantMs).toISOString().slice(0, 10);
+  const epochDay = Math.floor(instantMs / DAY_MS);
+  let date = dateByEpochDay.get(epochDay);
+  if (date === undefined) {
+    date = new Date(instantMs).toISOString().slice(0, 10);
+    dateByEpochDay.set(epochDay, date);
+  }
+  return date;
+}
+
+/** Equals `toISOString`, and is several times faster on a whole minute. */
+export function toIsoInstant(instantMs: number): string {
+  const time = TIME_BY_MINUTE_OF_DAY[(instantMs % DAY_MS) / MINUTE_MS];
+  return time
+    ? formatUtcDate(instantMs) + time
+    : new Date(instantMs).toISOString();
 }

@@ -1,3 +1,5 @@
+import { toIsoInstant } from './local-time.ts';
+
 /** Half-open, in epoch milliseconds: `start` is inside, `end` is not. */
 export interface TimeRange {
   start: number;
@@ -9,10 +11,7 @@ export function toTimeRange(row: { startAt: Date; endAt: Date }): TimeRange {
 }
 
 export function toIsoRange(range: TimeRange): { start: string; end: string } {
-  return {
-    start: new Date(range.start).toISOString(),
-    end: new Date(range.end).toISOString(),
-  };
+  return { start: toIsoInstant(range.start), end: toIsoInstant(range.end) };
 }
 
 export function rangesOverlap(left: TimeRange, right: TimeRange): boolean {

@@ -22,6 +22,7 @@ export interface BusinessTables {
     slotStepMin: 15 | 30 | 60;
     cancelCutoffMin: Generated<number>;
     photoId: string | null;
+    scheduleVersion: GeneratedAlways<string>;
     searchText: GeneratedAlways<string>;
     createdAt: Date;
     archivedAt: Date | null;

@@ -1,7 +1,7 @@
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { ApiError } from '../../http/errors.ts';
-import { findSchedules } from '../availability/repository.ts';
+import { findSchedules } from '../availability/schedule-cache.ts';
 import { cancelBookings } from '../bookings/cancel-bookings.ts';
 import { publishEvents } from '../events/publish-events.ts';
 import {

@@ -11,8 +11,11 @@ import {
   getResourceVersion,
   getShiftRanges,
 } from '../availability/opening-hours.ts';
-import type { Schedule, ScheduleResource } from '../availability/schedule.ts';
-import type { AgendaClosure } from './repository.ts';
+import type {
+  Closure,
+  Schedule,
+  ScheduleResource,
+} from '../availability/schedule.ts';
 import type { ClosedRangeKind } from './schemas.ts';
 
 export interface ClosedRange extends TimeRange {
@@ -28,7 +31,7 @@ export function listClosedRanges(
   schedule: Schedule,
   resource: ScheduleResource,
   date: string,
-  closures: AgendaClosure[],
+  closures: Closure[],
 ): ClosedRange[] {
   const opening = getOpeningRange(schedule, date);
   if (!opening) return [];

@@ -1,15 +1,18 @@
+import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import { toTimeRange } from '../../utils/time-range.ts';
-import { getBusinessDateBounds } from '../availability/repository.ts';
-import type { ClosureRange } from '../availability/schedule.ts';
+import {
+  getBusinessDateBounds,
+  selectClosures,
+} from '../availability/occupancy-repository.ts';
+import type { Closure, ScheduleKey } from '../availability/schedule.ts';
 import {
   selectPanelBookings,
   type PanelBookingRow,
 } from '../bookings/repository.ts';
 import type { AgendaQuery } from './schemas.ts';
 
-export interface AgendaClosure extends ClosureRange {
-  reason: string;
+interface AgendaClosures extends ScheduleKey {
+  closures: Closure[];
 }
 
 export function listAgendaBookings(
@@ -28,19 +31,15 @@ export function listAgendaBookings(
     .execute();
 }
 
-export async function listAgendaClosures(
+/** The closures of the period, with the version of the business's schedule. */
+export async function getAgendaClosures(
   db: Database,
   businessId: string,
   { from, to }: AgendaQuery,
-): Promise<AgendaClosure[]> {
-  const { start, end } = getBusinessDateBounds(from, to);
-  const closures = await db
-    .selectFrom('closures')
-    .selectAll()
-    .where('businessId', '=', businessId)
-    .where('endAt', '>', start)
-    .where('startAt', '<', end)
-    .orderBy('startAt')
-    .execute();
-  return closures.map((closure) => ({ ...closure, ...toTimeRange(closure) }));
+): Promise<AgendaClosures> {
+  const { rows } = await sql<AgendaClosures>`
+    select id as business_id, schedule_version, ${selectClosures(from, to)} as closures
+    from businesses where id = ${businessId}
+  `.execute(db);
+  return rows[0] as AgendaClosures;
 }

@@ -4,22 +4,13 @@ import {
   idSchema,
   instantOutputSchema,
 } from '../../http/schemas.ts';
-import { countDates } from '../../utils/local-time.ts';
 import { panelBookingSchema } from '../bookings/panel-schemas.ts';
 import { resourceKindSchema } from '../businesses/business-type.ts';
+import { createPeriodSchema } from '../reports/period.ts';
 
 const MAX_AGENDA_DAYS = 31;
 
-export const agendaQuerySchema = z
-  .object({ from: dateSchema, to: dateSchema })
-  .refine(({ from, to }) => from <= to, {
-    path: ['to'],
-    error: 'must not be before from',
-  })
-  .refine(({ from, to }) => countDates(from, to) <= MAX_AGENDA_DAYS, {
-    path: ['to'],
-    error: `must span at most ${MAX_AGENDA_DAYS} days with from`,
-  });
+export const agendaQuerySchema = createPeriodSchema(MAX_AGENDA_DAYS);
 
 const timeRangeSchema = z
   .object({ start: instantOutputSchema, end: instantOutputSchema })

@@ -7,16 +7,12 @@ import {
   getResourceVersion,
   getWorkingRanges,
 } from '../availability/opening-hours.ts';
-import { getSchedule } from '../availability/repository.ts';
-import type { Schedule } from '../availability/schedule.ts';
+import { resolveSchedule } from '../availability/schedule-cache.ts';
+import type { Closure, Schedule } from '../availability/schedule.ts';
 import { toPanelBookingResponse } from '../bookings/panel-schemas.ts';
 import type { PanelBookingRow } from '../bookings/repository.ts';
 import { listClosedRanges } from './closed-ranges.ts';
-import {
-  listAgendaBookings,
-  listAgendaClosures,
-  type AgendaClosure,
-} from './repository.ts';
+import { listAgendaBookings, getAgendaClosures } from './repository.ts';
 import type { AgendaDay, AgendaQuery, AgendaResponse } from './schemas.ts';
 
 export async function getAgenda(
@@ -25,11 +21,11 @@ export async function getAgenda(
   query: AgendaQuery,
 ): Promise<AgendaResponse> {
   const nowMs = clock.now().getTime();
-  const [schedule, closures, bookings] = await Promise.all([
-    getSchedule(db, businessId),
-    listAgendaClosures(db, businessId, query),
+  const [{ closures, ...scheduleKey }, bookings] = await Promise.all([
+    getAgendaClosures(db, businessId, query),
     listAgendaBookings(db, businessId, query),
   ]);
+  const schedule = await resolveSchedule(db, scheduleKey);
   return {
     days: listDates(query.from, query.to).map((date) =>
       createAgendaDay(
@@ -48,7 +44,7 @@ export async function getAgenda(
 function createAgendaDay(
   schedule: Schedule,
   date: string,
-  closures: AgendaClosure[],
+  closures: Closure[],
   bookings: PanelBookingRow[],
 ): AgendaDay {
   const opening = getOpeningRange(schedule, date);

@@ -1,6 +1,6 @@
 import type { Database } from '../../db/database.ts';
 import { getBusinessDate } from '../availability/opening-hours.ts';
-import { getOccupancy } from '../availability/repository.ts';
+import { getOccupancy } from '../availability/occupancy-repository.ts';
 import type { BookedRange, Schedule } from '../availability/schedule.ts';
 import { findSelection } from '../availability/selection.ts';
 import { findSlot } from '../availability/slots.ts';

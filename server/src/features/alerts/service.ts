@@ -4,7 +4,7 @@ import type { Database } from '../../db/database.ts';
 import { lockUser } from '../../db/user-lock.ts';
 import { ApiError, createNotFoundError } from '../../http/errors.ts';
 import { getOfferedSlot } from '../availability/lookup.ts';
-import { getSchedule } from '../availability/repository.ts';
+import { getSchedule } from '../availability/schedule-cache.ts';
 import { resolveSelection } from '../availability/selection.ts';
 import type { Slot } from '../availability/slots.ts';
 import type { SlotInput } from '../bookings/schemas.ts';

@@ -1,9 +1,9 @@
 import type { Database } from '../../db/database.ts';
 import { ApiError } from '../../http/errors.ts';
-import { getLocalDate } from '../../utils/local-time.ts';
+import { getLocalDate, MINUTE_MS } from '../../utils/local-time.ts';
 import { getBusinessDate } from './opening-hours.ts';
 import { createQuote, type Quote } from './quote.ts';
-import { getOccupancy } from './repository.ts';
+import { getOccupancy } from './occupancy-repository.ts';
 import type { Occupancy, Schedule } from './schedule.ts';
 import type { Selection } from './selection.ts';
 import { findSlot, listBookableDates, type Slot } from './slots.ts';
@@ -21,12 +21,12 @@ export async function getOfferedSlot(
   now: Date,
 ): Promise<Slot & { businessDate: string }> {
   const { schedule, selection, start } = request;
+  const businessDate = getBusinessDate(schedule, start.getTime());
   const occupancy = await getOccupancyAtStart(db, request);
   const slot = findSlot(
     { schedule, selection, occupancy, earliestStartMs: now.getTime() },
     start.getTime(),
   );
-  const businessDate = getBusinessDate(schedule, start.getTime());
   const bookableDates = listBookableDates(schedule, now.getTime());
   if (!slot || !bookableDates.includes(businessDate)) {
     throw new ApiError(
@@ -46,6 +46,7 @@ export async function getQuote(
   return createQuote({ schedule, selection, occupancy }, start.getTime());
 }
 
+/** Holds only the bookings that overlap the selection at `start`. */
 function getOccupancyAtStart(
   db: Database,
   { schedule, selection, start }: StartRequest,
@@ -54,6 +55,10 @@ function getOccupancyAtStart(
     businessId: schedule.businessId,
     from: getBusinessDate(schedule, start.getTime()),
     to: getLocalDate(start.getTime()),
+    bookingRange: {
+      start: start.getTime(),
+      end: start.getTime() + selection.durationMin * MINUTE_MS,
+    },
     excludedBookingId: selection.booking?.id,
   });
 }

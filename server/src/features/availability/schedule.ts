@@ -54,9 +54,16 @@ export interface ScheduleService {
   priceRules: PriceRule[];
 }
 
-/** A business's configuration: all that slots and prices depend on, apart from `Occupancy`. */
-export interface Schedule {
+export interface ScheduleKey {
   businessId: string;
+  scheduleVersion: string;
+}
+
+/**
+ * A business's configuration: all that slots and prices depend on, apart from
+ * `Occupancy`. Requests share one cached object, so it must not be mutated.
+ */
+export interface Schedule extends ScheduleKey {
   businessName: string;
   type: BusinessType;
   slotStepMin: number;
@@ -75,6 +82,10 @@ export interface ClosureRange extends TimeRange {
   /** Set for a holiday, which closes whole business dates. */
   startDate: string | null;
   endDate: string | null;
+}
+
+export interface Closure extends ClosureRange {
+  reason: string;
 }
 
 export interface BookedRange extends TimeRange {

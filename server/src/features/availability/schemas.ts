@@ -7,7 +7,7 @@ import {
   timeOfDaySchema,
   weekdaySchema,
 } from '../../http/schemas.ts';
-import { toIsoRange } from '../../utils/time-range.ts';
+import { toIsoInstant } from '../../utils/local-time.ts';
 import type { Slot } from './slots.ts';
 
 export const dayHoursSchema = z
@@ -89,7 +89,8 @@ export type PanelSlotGridResponse = z.infer<typeof panelSlotGridSchema>;
 
 export function toSlotResponse(slot: Slot): z.infer<typeof slotSchema> {
   return {
-    ...toIsoRange(slot),
+    start: toIsoInstant(slot.start),
+    end: toIsoInstant(slot.end),
     status: slot.freeResourceId ? 'free' : 'taken',
     totalKurus: slot.totalKurus,
     servicePricesKurus: slot.services.map(({ priceKurus }) => priceKurus),

@@ -3,7 +3,8 @@ import type { Database } from '../../db/database.ts';
 import { getUtcOffsetMin } from '../../utils/local-time.ts';
 import { getPanelBookingRow } from '../bookings/repository.ts';
 import { assertWithinHorizon, getHorizonDate } from './horizon.ts';
-import { getOccupancy, getSchedule } from './repository.ts';
+import { createGridFilter } from './grid-filter.ts';
+import { getScheduleWithOccupancy } from './schedule-cache.ts';
 import type { Schedule } from './schedule.ts';
 import {
   toSlotResponse,
@@ -27,8 +28,8 @@ export async function getSlotGrid(
 ): Promise<SlotGridResponse> {
   const { date } = request;
   const nowMs = clock.now().getTime();
-  const schedule = await getSchedule(db, request.businessId);
-  const query = await loadGridQuery(db, schedule, request, [date]);
+  const query = await loadGridQuery(db, request, () => [date]);
+  const { schedule } = query;
   const { isClosed, slots } = generateSlots(
     { ...query, earliestStartMs: nowMs },
     date,
@@ -48,11 +49,12 @@ export async function getAvailability(
   request: GridRequest,
 ): Promise<AvailabilityResponse> {
   const nowMs = clock.now().getTime();
-  const schedule = await getSchedule(db, request.businessId);
-  const dates = listBookableDates(schedule, nowMs);
-  const query = await loadGridQuery(db, schedule, request, dates);
+  const listDates = (schedule: Schedule): string[] =>
+    listBookableDates(schedule, nowMs);
+  const query = await loadGridQuery(db, request, listDates);
+  const { schedule } = query;
   return {
-    items: dates.map((date) => {
+    items: listDates(schedule).map((date) => {
       const day = generateSlots({ ...query, earliestStartMs: nowMs }, date);
       return {
         date,
@@ -73,8 +75,7 @@ export async function getPanelSlotGrid(
 ): Promise<PanelSlotGridResponse> {
   const { businessId, date } = request;
   const now = clock.now();
-  const schedule = await getSchedule(db, businessId);
-  const query = await loadGridQuery(db, schedule, request, [date]);
+  const query = await loadGridQuery(db, request, () => [date]);
   const horizonDate = await getHorizonDate(db, businessId, now);
   assertWithinHorizon(date, horizonDate);
 
@@ -106,16 +107,17 @@ export async function loadSelection(
 
 async function loadGridQuery(
   db: Database,
-  schedule: Schedule,
   request: GridRequest,
-  dates: string[],
+  listDates: (schedule: Schedule) => string[],
 ): Promise<Omit<SlotQuery, 'earliestStartMs'>> {
+  const { schedule, occupancy } = await getScheduleWithOccupancy(
+    db,
+    request.businessId,
+    (schedule) => ({
+      ...createGridFilter([schedule], listDates(schedule)),
+      excludedBookingId: request.bookingId,
+    }),
+  );
   const selection = await loadSelection(db, schedule, request);
-  const occupancy = await getOccupancy(db, {
-    businessId: schedule.businessId,
-    from: dates[0] as string,
-    to: dates.at(-1) as string,
-    excludedBookingId: request.bookingId,
-  });
   return { schedule, selection, occupancy };
 }

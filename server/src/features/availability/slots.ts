@@ -39,16 +39,68 @@ export interface SlotQuery {
   earliestStartMs: number;
 }
 
+interface ResourceDay {
+  id: string;
+  workingRanges: TimeRange[];
+  bookings: TimeRange[];
+}
+
 /** The slot grid of one business date. */
 export function generateSlots(query: SlotQuery, date: string): DaySlots {
-  const { schedule, selection, occupancy, earliestStartMs } = query;
-  const opening = getOpeningRange(schedule, date);
-  if (!opening) return { isClosed: true, slots: [] };
+  const resourceDays = listResourceDays(query, date);
+  const slots = listCandidateStarts(query, date)
+    .map((start) => createSlot(query.selection, resourceDays, start))
+    .filter((slot) => slot !== undefined);
+  const isClosed = resourceDays.every(
+    ({ workingRanges }) => workingRanges.length === 0,
+  );
+  return { isClosed, slots };
+}
 
+/** The slot that the grid offers at `startMs`, if any. */
+export function findSlot(query: SlotQuery, startMs: number): Slot | undefined {
+  const date = getBusinessDate(query.schedule, startMs);
+  return listCandidateStarts(query, date).includes(startMs)
+    ? createSlot(query.selection, listResourceDays(query, date), startMs)
+    : undefined;
+}
+
+/** The start of the first free slot in the grid of one business date, if any. */
+export function findFirstFreeStart(
+  query: SlotQuery,
+  date: string,
+): number | undefined {
+  const resourceDays = listResourceDays(query, date);
+  return listCandidateStarts(query, date).find(
+    (start) => createSlot(query.selection, resourceDays, start)?.freeResourceId,
+  );
+}
+
+function listCandidateStarts(
+  { schedule, selection, earliestStartMs }: SlotQuery,
+  date: string,
+): number[] {
+  const opening = getOpeningRange(schedule, date);
+  if (!opening) return [];
+  const lastStart = opening.end - selection.durationMin * MINUTE_MS;
+  const stepMs = schedule.slotStepMin * MINUTE_MS;
+  const starts: number[] = [];
+  for (let start = opening.start; start <= lastStart; start += stepMs) {
+    if (start >= earliestStartMs) starts.push(start);
+  }
+  return starts;
+}
+
+function listResourceDays(
+  { schedule, selection, occupancy }: SlotQuery,
+  date: string,
+): ResourceDay[] {
+  const opening = getOpeningRange(schedule, date);
+  if (!opening) return [];
   const dayBookings = occupancy.bookings.filter((booking) =>
     rangesOverlap(booking, opening),
   );
-  const resourceDays = selection.resources.map((resource) => ({
+  return selection.resources.map((resource) => ({
     id: resource.id,
     workingRanges: getWorkingRanges(
       schedule,
@@ -60,45 +112,26 @@ export function generateSlots(query: SlotQuery, date: string): DaySlots {
       ({ resourceId }) => resourceId === resource.id,
     ),
   }));
-
-  const durationMs = selection.durationMin * MINUTE_MS;
-  const stepMs = schedule.slotStepMin * MINUTE_MS;
-  const slots: Slot[] = [];
-  for (
-    let start = opening.start;
-    start + durationMs <= opening.end;
-    start += stepMs
-  ) {
-    if (start < earliestStartMs) continue;
-    const range = { start, end: start + durationMs };
-    const workingResources = resourceDays.filter(({ workingRanges }) =>
-      workingRanges.some((workingRange) => containsRange(workingRange, range)),
-    );
-    if (workingResources.length === 0) continue;
-    const freeResource = workingResources.find(
-      ({ bookings }) =>
-        !bookings.some((booking) => rangesOverlap(booking, range)),
-    );
-    slots.push({
-      start,
-      end: range.end,
-      freeResourceId: freeResource?.id ?? null,
-      ...priceSelection(selection, start),
-    });
-  }
-
-  const isClosed = resourceDays.every(
-    ({ workingRanges }) => workingRanges.length === 0,
-  );
-  return { isClosed, slots };
 }
 
-/** The slot that the grid offers at `startMs`, if any. */
-export function findSlot(query: SlotQuery, startMs: number): Slot | undefined {
-  const date = getBusinessDate(query.schedule, startMs);
-  return generateSlots(query, date).slots.find(
-    ({ start }) => start === startMs,
+/** Undefined when no qualified resource works for the slot's whole length. */
+function createSlot(
+  selection: Selection,
+  resourceDays: ResourceDay[],
+  start: number,
+): Slot | undefined {
+  const range = { start, end: start + selection.durationMin * MINUTE_MS };
+  const workingResources = resourceDays.filter(({ workingRanges }) =>
+    workingRanges.some((workingRange) => containsRange(workingRange, range)),
   );
+  if (workingResources.length === 0) return undefined;
+  const freeResource = workingResources.find(
+    ({ bookings }) =>
+      !bookings.some((booking) => rangesOverlap(booking, range)),
+  );
+  const { services, totalKurus } = priceSelection(selection, start);
+  const freeResourceId = freeResource?.id ?? null;
+  return { start, end: range.end, freeResourceId, services, totalKurus };
 }
 
 /**

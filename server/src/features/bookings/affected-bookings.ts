@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import { ApiError } from '../../http/errors.ts';
 import { toIsoRange } from '../../utils/time-range.ts';
-import { getSchedule } from '../availability/repository.ts';
+import { getSchedule } from '../availability/schedule-cache.ts';
 import type { BookedRange } from '../availability/schedule.ts';
 import { toBookedRange } from './booking-values.ts';
 import { cancelBookings } from './cancel-bookings.ts';

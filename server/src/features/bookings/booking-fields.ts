@@ -6,7 +6,7 @@ import {
   idSchema,
   instantOutputSchema,
 } from '../../http/schemas.ts';
-import { getUtcOffsetMin } from '../../utils/local-time.ts';
+import { getUtcOffsetMin, toIsoInstant } from '../../utils/local-time.ts';
 
 export const bookingStatusSchema = z
   .enum(['confirmed', 'cancelled', 'completed', 'noshow'])
@@ -66,8 +66,8 @@ export function toBookingFields(
     customerPhone: row.customerPhone,
     serviceIds: row.services.map(({ id }) => id),
     services: row.services,
-    start: row.startAt.toISOString(),
-    end: row.endAt.toISOString(),
+    start: toIsoInstant(row.startAt.getTime()),
+    end: toIsoInstant(row.endAt.getTime()),
     businessDate: row.businessDate,
     utcOffsetMin: getUtcOffsetMin(row.startAt.getTime()),
     totalKurus: row.totalKurus,

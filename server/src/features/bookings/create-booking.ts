@@ -6,7 +6,8 @@ import { lockUser } from '../../db/user-lock.ts';
 import { ApiError } from '../../http/errors.ts';
 import type { SessionUser } from '../auth/sessions.ts';
 import { getOfferedSlot } from '../availability/lookup.ts';
-import { getSchedule } from '../availability/repository.ts';
+import { resolveSchedule } from '../availability/schedule-cache.ts';
+import type { ScheduleKey } from '../availability/schedule.ts';
 import { resolveSelection } from '../availability/selection.ts';
 import { createNotices } from '../notices/create-notices.ts';
 import {
@@ -41,14 +42,18 @@ export function createBooking(
   { db, clock }: AppContext,
   request: BookingRequest,
 ): Promise<BookingResponse> {
-  return withBusinessLock(db, request.businessId, async (transaction) => {
-    // One idempotency key can arrive for two businesses at once.
-    await lockUser(transaction, request.user.id);
-    const booking =
-      (await findRepeatedBooking(transaction, request)) ??
-      (await bookSlot(transaction, request, clock.now()));
-    return toBookingResponse(booking);
-  });
+  return withBusinessLock(
+    db,
+    request.businessId,
+    async (transaction, scheduleKey) => {
+      // One idempotency key can arrive for two businesses at once.
+      await lockUser(transaction, request.user.id);
+      const booking =
+        (await findRepeatedBooking(transaction, request)) ??
+        (await bookSlot(transaction, scheduleKey, request, clock.now()));
+      return toBookingResponse(booking);
+    },
+  );
 }
 
 async function findRepeatedBooking(
@@ -74,11 +79,12 @@ async function findRepeatedBooking(
 
 async function bookSlot(
   transaction: Database,
+  scheduleKey: ScheduleKey,
   request: BookingRequest,
   now: Date,
 ): Promise<UserBookingRow> {
   const { user, businessId, serviceIds, resourceId, start } = request;
-  const schedule = await getSchedule(transaction, businessId);
+  const schedule = await resolveSchedule(transaction, scheduleKey);
   const selection = resolveSelection(schedule, serviceIds, resourceId);
   const customer = await resolveCustomer(
     transaction,

@@ -1,7 +1,7 @@
 import type { AppContext } from '../../context.ts';
 import { withBusinessLock } from '../../db/business-lock.ts';
 import type { Database } from '../../db/database.ts';
-import { getSchedule } from '../availability/repository.ts';
+import { resolveSchedule } from '../availability/schedule-cache.ts';
 import type { Schedule } from '../availability/schedule.ts';
 import {
   getPanelBookingRow,
@@ -21,9 +21,13 @@ export function withLockedBooking<Result>(
   key: BookingKey,
   write: (transaction: Database, locked: LockedBooking) => Promise<Result>,
 ): Promise<Result> {
-  return withBusinessLock(db, key.businessId, async (transaction) => {
-    const booking = await getPanelBookingRow(transaction, key);
-    const schedule = await getSchedule(transaction, key.businessId);
-    return write(transaction, { schedule, booking, now: clock.now() });
-  });
+  return withBusinessLock(
+    db,
+    key.businessId,
+    async (transaction, scheduleKey) => {
+      const booking = await getPanelBookingRow(transaction, key);
+      const schedule = await resolveSchedule(transaction, scheduleKey);
+      return write(transaction, { schedule, booking, now: clock.now() });
+    },
+  );
 }

@@ -9,7 +9,10 @@ import {
 } from '../availability/horizon.ts';
 import { getQuote } from '../availability/lookup.ts';
 import type { Quote } from '../availability/quote.ts';
-import { getSchedule } from '../availability/repository.ts';
+import {
+  getSchedule,
+  resolveSchedule,
+} from '../availability/schedule-cache.ts';
 import { resolveSelection } from '../availability/selection.ts';
 import { loadSelection } from '../availability/service.ts';
 import { createNotices } from '../notices/create-notices.ts';
@@ -89,9 +92,9 @@ export function createPanelBooking(
   input: PanelBookingInput,
 ): Promise<string> {
   const { serviceIds, resourceId, start } = input;
-  return withBusinessLock(db, businessId, async (transaction) => {
+  return withBusinessLock(db, businessId, async (transaction, scheduleKey) => {
     const now = clock.now();
-    const schedule = await getSchedule(transaction, businessId);
+    const schedule = await resolveSchedule(transaction, scheduleKey);
     const selection = resolveSelection(schedule, serviceIds, resourceId);
     const customer = await resolveCustomer(transaction, businessId, input, now);
     const quote = await getQuote(transaction, { schedule, selection, start });

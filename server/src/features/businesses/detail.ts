@@ -1,7 +1,7 @@
 import type { AppContext } from '../../context.ts';
 import { DAY_MS } from '../../utils/local-time.ts';
 import { getBusinessDate } from '../availability/opening-hours.ts';
-import { getSchedule } from '../availability/repository.ts';
+import { getSchedule } from '../availability/schedule-cache.ts';
 import {
   listActiveResources,
   listBookableServices,

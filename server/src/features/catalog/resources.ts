@@ -1,7 +1,7 @@
 import type { AppContext } from '../../context.ts';
 import { createValidationError } from '../../http/errors.ts';
 import { getBusinessDate } from '../availability/opening-hours.ts';
-import { getSchedule } from '../availability/repository.ts';
+import { getSchedule } from '../availability/schedule-cache.ts';
 import type { ScheduleResource } from '../availability/schedule.ts';
 import { RESOURCE_KIND_BY_BUSINESS_TYPE } from '../businesses/business-type.ts';
 import { assertBelowLimit } from '../businesses/item-limit.ts';

@@ -1,6 +1,6 @@
 import { defineRoute, type Route } from '../../http/define-route.ts';
 import { businessParamsSchema } from '../../http/schemas.ts';
-import { getSchedule } from '../availability/repository.ts';
+import { getSchedule } from '../availability/schedule-cache.ts';
 import { toCatalogResponse } from './catalog.ts';
 import { priceRuleRoutes } from './price-rule-routes.ts';
 import { resourceRoutes } from './resource-routes.ts';

@@ -1,12 +1,13 @@
 import type { Database } from '../../db/database.ts';
-import { addDays, getLocalDate } from '../../utils/local-time.ts';
-import { findOccupancies } from '../availability/repository.ts';
+import { addDays, getLocalDate, listDates } from '../../utils/local-time.ts';
+import { createGridFilter } from '../availability/grid-filter.ts';
+import { findOccupancies } from '../availability/occupancy-repository.ts';
+import { getBusinessDate } from '../availability/opening-hours.ts';
 import type { Occupancy, Schedule } from '../availability/schedule.ts';
 import { resolveSelection, type Selection } from '../availability/selection.ts';
 import {
   BOOKING_WINDOW_DAYS,
-  generateSlots,
-  listBookableDates,
+  findFirstFreeStart,
 } from '../availability/slots.ts';
 import { listBookableServices } from '../catalog/catalog.ts';
 
@@ -20,31 +21,29 @@ export async function findNextFreeStarts(
   nowMs: number,
 ): Promise<Map<string, number>> {
   const startMsByBusinessId = new Map<string, number>();
-  let pending = schedules.map((schedule) => ({
-    schedule,
-    dates: listBookableDates(schedule, nowMs),
-  }));
+  const today = getLocalDate(nowMs);
+  let pendingSchedules = schedules;
+  // Yesterday, while one of the openings runs past midnight.
+  let from = schedules
+    .map((schedule) => getBusinessDate(schedule, nowMs))
+    .sort()[0] as string;
 
   for (const dayOffset of BATCH_END_DAY_OFFSETS) {
-    if (pending.length === 0) break;
-    const to = addDays(getLocalDate(nowMs), dayOffset);
+    if (pendingSchedules.length === 0) break;
+    const dates = listDates(from, addDays(today, dayOffset));
     const occupancies = await findOccupancies(db, {
-      businessIds: pending.map(({ schedule }) => schedule.businessId),
-      from: pending.map(({ dates }) => dates[0]).sort()[0] as string,
-      to,
+      businessIds: pendingSchedules.map(({ businessId }) => businessId),
+      ...createGridFilter(pendingSchedules, dates),
     });
-    for (const { schedule, dates } of pending) {
+    for (const schedule of pendingSchedules) {
       const occupancy = occupancies.get(schedule.businessId) as Occupancy;
-      const batchDates = dates.filter((date) => date <= to);
-      const startMs = findFreeStart(schedule, occupancy, batchDates, nowMs);
+      const startMs = findFreeStart(schedule, occupancy, dates, nowMs);
       if (startMs) startMsByBusinessId.set(schedule.businessId, startMs);
     }
-    pending = pending
-      .filter(({ schedule }) => !startMsByBusinessId.has(schedule.businessId))
-      .map(({ schedule, dates }) => ({
-        schedule,
-        dates: dates.filter((date) => date > to),
-      }));
+    pendingSchedules = pendingSchedules.filter(
+      ({ businessId }) => !startMsByBusinessId.has(businessId),
+    );
+    from = addDays(today, dayOffset + 1);
   }
   return startMsByBusinessId;
 }
@@ -59,9 +58,8 @@ function findFreeStart(
   for (const date of dates) {
     const freeStarts = selections
       .map((selection) => ({ schedule, selection, occupancy, earliestStartMs }))
-      .flatMap((query) => generateSlots(query, date).slots)
-      .filter(({ freeResourceId }) => freeResourceId)
-      .map(({ start }) => start);
+      .map((query) => findFirstFreeStart(query, date))
+      .filter((start) => start !== undefined);
     if (freeStarts.length > 0) return Math.min(...freeStarts);
   }
   return undefined;

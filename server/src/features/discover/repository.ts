@@ -9,20 +9,24 @@ import {
 import type { DiscoverQuery } from './schemas.ts';
 import { matchSearchText } from './search-text.ts';
 
+interface ListedBusinessRow extends BusinessSummaryRow {
+  scheduleVersion: string;
+}
+
 /** Up to `PAGE_SIZE + 1` listed businesses: the user's favorites, then the others, each by distance or name. */
 export async function findListedBusinesses(
   db: Database,
   userId: string,
   query: DiscoverQuery,
-): Promise<BusinessSummaryRow[]> {
+): Promise<ListedBusinessRow[]> {
   const isPastFavorites = query.cursor?.isFavorite === false;
   const groups = (isPastFavorites ? [false] : [true, false]).map((isFavorite) =>
     selectGroup(userId, query, isFavorite),
   );
-  const { rows } = await sql<BusinessSummaryRow>`
+  const { rows } = await sql<ListedBusinessRow>`
     select * from (${sql.join(groups, sql` union all `)}) as candidates
     order by is_favorite desc, chord_length, name, id
-    limit ${PAGE_SIZE + 1}
+    limit ${sql.lit(PAGE_SIZE + 1)}
   `.execute(db);
   return rows;
 }
@@ -57,7 +61,7 @@ function selectGroup(
   }
 
   return sql`(
-    select id, type, name, district, photo_id,
+    select id, type, name, district, photo_id, schedule_version,
       ${sql.lit(isFavorite)} as is_favorite, ${chordLength} as chord_length
     from businesses
     where ${sql.join(conditions, sql` and `)}

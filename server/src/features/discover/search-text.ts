@@ -7,7 +7,8 @@ export const searchSchema = createTextSchema({ min: 0, max: 100 });
 export function matchSearchText(search: string): RawBuilder<boolean> {
   const conditions = search.split(' ').map((word) => {
     const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
-    return sql`search_text like normalize_search_text(${pattern})`;
+    // The subquery makes a prepared statement normalize the pattern once, not for each row.
+    return sql`search_text like (select normalize_search_text(${pattern}))`;
   });
   return sql<boolean>`(${sql.join(conditions, sql` and `)})`;
 }

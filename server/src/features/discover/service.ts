@@ -1,6 +1,7 @@
 import type { AppContext } from '../../context.ts';
 import { createPage, type Page } from '../../http/pagination.ts';
-import { findSchedules } from '../availability/repository.ts';
+import { toIsoInstant } from '../../utils/local-time.ts';
+import { resolveSchedules } from '../availability/schedule-cache.ts';
 import type { Schedule } from '../availability/schedule.ts';
 import { toBusinessSummary } from '../businesses/summary.ts';
 import { listBookableServices, listPricesKurus } from '../catalog/catalog.ts';
@@ -16,7 +17,7 @@ export async function listBusinesses(
   const nowMs = clock.now().getTime();
   const page = createPage(
     await findListedBusinesses(db, userId, query),
-    (row) => toBusinessSummary(row, nowMs),
+    (row) => row,
     ({ isFavorite, chordLength, name, id }) => ({
       isFavorite,
       chordLength,
@@ -24,21 +25,22 @@ export async function listBusinesses(
       id,
     }),
   );
-  const schedules = await findSchedules(
+  const schedules = await resolveSchedules(
     db,
-    page.items.map(({ id }) => id),
+    page.items.map(({ id, scheduleVersion }) => ({
+      businessId: id,
+      scheduleVersion,
+    })),
   );
   const startMsByBusinessId = await findNextFreeStarts(db, schedules, nowMs);
 
-  const items = page.items.map((summary) => {
-    const schedule = schedules.find(
-      ({ businessId }) => businessId === summary.id,
-    );
-    const startMs = startMsByBusinessId.get(summary.id);
+  const items = page.items.map((row) => {
+    const schedule = schedules.find(({ businessId }) => businessId === row.id);
+    const startMs = startMsByBusinessId.get(row.id);
     return {
-      ...summary,
+      ...toBusinessSummary(row, nowMs),
       lowestPriceKurus: schedule ? getLowestPriceKurus(schedule) : null,
-      nextFreeSlotStart: startMs ? new Date(startMs).toISOString() : null,
+      nextFreeSlotStart: startMs ? toIsoInstant(startMs) : null,
     };
   });
   return { items, nextCursor: page.nextCursor };

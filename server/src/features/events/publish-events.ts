@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
 
 export const EVENT_CHANNEL = 'change_events';
@@ -18,9 +18,15 @@ export async function publishEvents(
   db: Database,
   events: ChangeEvent[],
 ): Promise<void> {
-  const payloads = events.map(serializeEvent);
-  await sql`
-    select pg_notify(${EVENT_CHANNEL}, payload)
-    from unnest(${payloads}::text[]) as payload
-  `.execute(db);
+  await sql`select ${createPublishExpression(events)}`.execute(db);
+}
+
+/** Publishes the events as part of another statement, which saves a round trip. */
+export function createPublishExpression(
+  events: ChangeEvent[],
+): RawBuilder<unknown> {
+  return sql`(
+    select count(pg_notify(${EVENT_CHANNEL}, payload))
+    from unnest(${events.map(serializeEvent)}::text[]) as payload
+  )`;
 }

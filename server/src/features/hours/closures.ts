@@ -11,7 +11,7 @@ import {
   toTimeRange,
 } from '../../utils/time-range.ts';
 import { getBusinessDate } from '../availability/opening-hours.ts';
-import { getSchedule } from '../availability/repository.ts';
+import { getSchedule } from '../availability/schedule-cache.ts';
 import type { Schedule } from '../availability/schedule.ts';
 import type { FutureBooking } from '../bookings/affected-bookings.ts';
 import { assertBelowLimit } from '../businesses/item-limit.ts';

@@ -9,7 +9,7 @@ import {
   getBusinessDate,
   getWorkingRanges,
 } from '../availability/opening-hours.ts';
-import { getSchedule } from '../availability/repository.ts';
+import { getSchedule } from '../availability/schedule-cache.ts';
 import type {
   BookedRange,
   DayHours,

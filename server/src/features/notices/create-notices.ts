@@ -1,7 +1,10 @@
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import { publishEvents } from '../events/publish-events.ts';
-import { enqueueDeliveryJob } from './delivery-repository.ts';
+import {
+  createPublishExpression,
+  type ChangeEvent,
+} from '../events/publish-events.ts';
+import { enqueueDeliveryExpression } from './delivery-repository.ts';
 import { NOTICE_KIND_BY_EVENT, type NoticeParams } from './notice-params.ts';
 
 export interface NoticeDraft {
@@ -22,17 +25,21 @@ export async function createNotices(
     ...draft,
     kind: NOTICE_KIND_BY_EVENT[draft.params.event],
   }));
+  const events = drafts.map(({ userId }): ChangeEvent => ({
+    topic: 'user',
+    id: userId,
+  }));
   // One JSON parameter, because a broadcast can exceed PostgreSQL's parameter limit.
+  // The row lock waits for a deletion of the account, and then omits its notices.
   await sql`
-    insert into notices
-      (user_id, business_id, booking_id, kind, params, delivery_state, delivery_due_at, sent_at)
-    select "userId", "businessId", "bookingId", kind, params, 'pending', ${sentAt}, ${sentAt}
-    from json_to_recordset(${JSON.stringify(rows)})
-      as draft("userId" uuid, "businessId" uuid, "bookingId" uuid, kind text, params jsonb)
+    with inserted_notices as (
+      insert into notices
+        (user_id, business_id, booking_id, kind, params, delivery_state, delivery_due_at, sent_at)
+      select "userId", "businessId", "bookingId", kind, params, 'pending', ${sentAt}, ${sentAt}
+      from json_to_recordset(${JSON.stringify(rows)})
+        as draft("userId" uuid, "businessId" uuid, "bookingId" uuid, kind text, params jsonb)
+      where exists (select from users where id = "userId" for key share)
+    )
+    select ${enqueueDeliveryExpression}, ${createPublishExpression(events)}
   `.execute(transaction);
-  await enqueueDeliveryJob(transaction);
-  await publishEvents(
-    transaction,
-    drafts.map(({ userId }) => ({ topic: 'user', id: userId })),
-  );
 }

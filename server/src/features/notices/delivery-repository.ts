@@ -22,10 +22,10 @@ export interface DeliveryOutcome {
 }
 
 /** The job has no payload: whichever runs first delivers everything that is due. */
+export const enqueueDeliveryExpression = sql`(select 1 from graphile_worker.add_job(${DELIVERY_TASK}))`;
+
 export async function enqueueDeliveryJob(db: Database): Promise<void> {
-  await sql`select 1 from graphile_worker.add_job(${DELIVERY_TASK})`.execute(
-    db,
-  );
+  await sql`select ${enqueueDeliveryExpression}`.execute(db);
 }
 
 export async function hasDueNotices(db: Database, now: Date): Promise<boolean> {

@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { addDays } from '../../utils/local-time.ts';
-import { getBusinessDateBounds } from '../availability/repository.ts';
+import { getBusinessDateBounds } from '../availability/occupancy-repository.ts';
 import type { BookedRange } from '../availability/schedule.ts';
 import type { Period } from './period.ts';
 import type { TopService } from './schemas.ts';

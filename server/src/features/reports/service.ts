@@ -1,10 +1,8 @@
 import type { Database } from '../../db/database.ts';
 import { addDays, listDates } from '../../utils/local-time.ts';
 import { getWorkingRanges } from '../availability/opening-hours.ts';
-import {
-  getBusinessDateBounds,
-  getSchedule,
-} from '../availability/repository.ts';
+import { getBusinessDateBounds } from '../availability/occupancy-repository.ts';
+import { getSchedule } from '../availability/schedule-cache.ts';
 import { listClosureRanges } from '../hours/repository.ts';
 import type { Period } from './period.ts';
 import { listDayTotals, listTopServices, sumBookedMs } from './repository.ts';

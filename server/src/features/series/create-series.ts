@@ -8,7 +8,7 @@ import {
   getHorizonDate,
 } from '../availability/horizon.ts';
 import { getBusinessDate } from '../availability/opening-hours.ts';
-import { getSchedule } from '../availability/repository.ts';
+import { getSchedule } from '../availability/schedule-cache.ts';
 import type { Schedule } from '../availability/schedule.ts';
 import { resolveSelection } from '../availability/selection.ts';
 import { resolveCustomer } from '../bookings/booking-customers.ts';

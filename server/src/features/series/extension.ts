@@ -3,7 +3,7 @@ import { withBusinessLock } from '../../db/business-lock.ts';
 import type { Database } from '../../db/database.ts';
 import { addDays } from '../../utils/local-time.ts';
 import { getSeriesHorizonDate } from '../availability/horizon.ts';
-import { getSchedule } from '../availability/repository.ts';
+import { getSchedule } from '../availability/schedule-cache.ts';
 import type { Schedule } from '../availability/schedule.ts';
 import { findSelection } from '../availability/selection.ts';
 import { getBookingCustomer } from '../bookings/booking-customers.ts';

@@ -2,7 +2,7 @@ import type { Database } from '../../db/database.ts';
 import { addDays, getWeekday, listDates } from '../../utils/local-time.ts';
 import { getBusinessInstantMs } from '../availability/opening-hours.ts';
 import { createQuote } from '../availability/quote.ts';
-import { getOccupancy } from '../availability/repository.ts';
+import { getOccupancy } from '../availability/occupancy-repository.ts';
 import type { Schedule } from '../availability/schedule.ts';
 import type { Selection } from '../availability/selection.ts';
 import type { BookingTerms } from '../bookings/booking-values.ts';

@@ -2,7 +2,7 @@ import type { AppContext } from '../../context.ts';
 import { withBusinessLock } from '../../db/business-lock.ts';
 import type { Database } from '../../db/database.ts';
 import type { Page } from '../../http/pagination.ts';
-import { getSchedule } from '../availability/repository.ts';
+import { getSchedule } from '../availability/schedule-cache.ts';
 import { releaseBookings } from '../bookings/cancel-bookings.ts';
 import { toPanelBookingResponse } from '../bookings/panel-schemas.ts';
 import {
