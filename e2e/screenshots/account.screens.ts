@@ -3,10 +3,21 @@ import {
   createTestUser,
 } from '../../server/test/factories.ts';
 import { sendMalformedNotices } from '../support/malformed-reply.ts';
-import { expect, LONGEST_NAME, test } from './fixtures.ts';
+import { expect, LONGEST_NAME, test as screenshotTest } from './fixtures.ts';
 import { disconnectApi, failRequests, holdRequests } from './states.ts';
 
 const NOTICES_PATH = /^\/notices$/;
+
+const test = screenshotTest.extend({
+  user: async ({ server, locale }, use) =>
+    use(await createTestUser(server, { locale })),
+});
+
+async function restartOffline(page, server, t) {
+  await disconnectApi(page, server);
+  await page.reload();
+  await expect(page.getByText(t('common.states.offlineBanner'))).toBeVisible();
+}
 
 test('inbox', async ({ openApp, server, demo, capture, t }) => {
   const page = await openApp({ ...demo.customer, path: '/notices' });
@@ -25,20 +36,29 @@ test('inbox', async ({ openApp, server, demo, capture, t }) => {
   await expect(page.getByText(t('notices.push.hintTitle'))).toBeHidden();
   await capture(page, 'notices-list');
 
-  await disconnectApi(page, server);
-  await page.reload();
-  await expect(page.getByText(t('common.states.offlineBanner'))).toBeVisible();
+  await restartOffline(page, server, t);
   await capture(page, 'notices-offline');
 });
 
-test('inbox without notices', async ({
+test('push explanation for staff', async ({
   openApp,
   server,
-  locale,
+  user,
   capture,
   t,
 }) => {
-  const user = await createTestUser(server, { locale });
+  const business = await createTestBusiness(server, { owner: user });
+  const page = await openApp({
+    user,
+    business,
+    session: { pushChoice: 'unasked' },
+  });
+  await expect(page.getByText(t('notices.push.staffBenefit'))).toBeVisible();
+  await expect(page.getByText('Emre')).toBeVisible();
+  await capture(page, 'push-prompt-staff');
+});
+
+test('inbox without notices', async ({ openApp, server, user, capture, t }) => {
   const page = await openApp({ user, path: '/profile' });
   await page.evaluate(() =>
     localStorage.setItem('devPushPermission', 'denied'),
@@ -60,14 +80,7 @@ test('inbox without notices', async ({
   await capture(page, 'notices-empty');
 });
 
-test('profile of a customer', async ({
-  openApp,
-  server,
-  locale,
-  capture,
-  t,
-}) => {
-  const user = await createTestUser(server, { locale });
+test('profile of a customer', async ({ openApp, server, user, capture, t }) => {
   const page = await openApp({ user, path: '/profile' });
   const pressButton = (key) =>
     page
@@ -76,6 +89,9 @@ test('profile of a customer', async ({
       .click();
   await expect(page.getByText(user.name)).toBeVisible();
   await capture(page, 'profile-customer');
+
+  await page.getByRole('switch').last().scrollIntoViewIfNeeded();
+  await capture(page, 'profile-preferences');
 
   await pressButton('profile.language');
   await capture(page, 'profile-language');
@@ -123,20 +139,17 @@ test('profile of an owner', async ({ openApp, server, locale, capture, t }) => {
   await page.getByRole('button', { name: t('profile.deletion.title') }).click();
   await capture(page, 'profile-deletion-owner');
 
-  await disconnectApi(page, server);
-  await page.reload();
-  await expect(page.getByText(t('common.states.offlineBanner'))).toBeVisible();
+  await restartOffline(page, server, t);
   await capture(page, 'profile-offline');
 });
 
 test('unknown link and render error', async ({
   openApp,
   server,
-  locale,
+  user,
   capture,
   t,
 }) => {
-  const user = await createTestUser(server, { locale });
   const page = await openApp({ user, path: '/unknown' });
   await expect(page.getByText(t('common.states.notFoundTitle'))).toBeVisible();
   await capture(page, 'shell-not-found');

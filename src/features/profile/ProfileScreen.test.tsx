@@ -57,7 +57,7 @@ test('saves the chosen language', async () => {
 
 test.each([
   [/^Push notifications/, { notificationsEnabled: false }],
-  [/^Announcements/, { broadcastsEnabled: false }],
+  [/^Business news/, { broadcastsEnabled: false }],
 ])('the switch %s saves only its own setting', async (name, expectedBody) => {
   const requests = mockApi(REPLIES);
   await renderProfile();
@@ -71,12 +71,12 @@ test('a switch reverts when saving fails', async () => {
   mockApi({ 'PATCH /me': createErrorReply(500, 'internal_error') });
   await renderProfile();
 
-  await pressControl('switch', /^Announcements/);
+  await pressControl('switch', /^Business news/);
 
   await screen.findByText(/Something went wrong/);
   await waitFor(() =>
     expect(
-      screen.getByRole('switch', { name: /^Announcements/ }),
+      screen.getByRole('switch', { name: /^Business news/ }),
     ).toBeChecked(),
   );
 });
@@ -86,7 +86,7 @@ test.each([
   ['button', /^Create business/],
   ['button', /^Language/],
   ['switch', /^Push notifications/],
-  ['switch', /^Announcements/],
+  ['switch', /^Business news/],
   ['button', 'Sign out'],
   ['button', 'Delete account'],
 ])('offline, the %s %s is disabled', async (role, name) => {

@@ -64,7 +64,7 @@ test('saves the broadcast choice before it registers the token', async () => {
 
   await userEvent.press(
     await screen.findByRole('checkbox', {
-      name: 'Also send business announcements',
+      name: 'Also send business news',
     }),
   );
   await pressButton('Turn on notifications');

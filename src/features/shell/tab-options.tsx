@@ -21,6 +21,7 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
       fontSize: 11,
       lineHeight: 16,
       marginHorizontal: -5,
+      maxWidth: 96,
     },
     tabBarBadgeStyle: {
       fontFamily: fontFamily.semibold,
