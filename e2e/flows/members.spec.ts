@@ -5,7 +5,11 @@ import {
 } from '../../server/test/factories.ts';
 import { MONDAY } from '../../server/test/time.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { confirmDialog, openTab } from './panel-page.ts';
+import {
+  confirmDialog,
+  openTab,
+  setPermissionsWithoutEvent,
+} from './panel-page.ts';
 
 test('acceptance check 9: an agenda-only member sees and reads nothing else', async ({
   server,
@@ -77,12 +81,7 @@ test('without a live event, the next refused request closes the screen', async (
   const page = await openApp({ user: member, business, path: '/reports' });
   await expect(page.getByText('Doluluk')).toBeVisible();
 
-  // A direct update publishes no event.
-  await server.db
-    .updateTable('members')
-    .set({ permissions: ['notify'] })
-    .where('id', '=', member.memberId)
-    .execute();
+  await setPermissionsWithoutEvent(server, member, ['notify']);
   await page.getByRole('radio', { name: 'Bu ay' }).click();
 
   await expect(page.getByRole('tab')).toHaveText(['İşletme']);

@@ -37,3 +37,12 @@ export async function exportFile(page, buttonName) {
     bytes: await readFile(await download.path()),
   };
 }
+
+/** Writes to the database directly, so that the app learns of the change only from a 403. */
+export function setPermissionsWithoutEvent(server, member, permissions) {
+  return server.db
+    .updateTable('members')
+    .set({ permissions })
+    .where('id', '=', member.memberId)
+    .execute();
+}

@@ -52,3 +52,19 @@ test('a member leaves the business', async ({ server, openApp }) => {
   await expect(page.getByRole('heading', { name: 'Keşfet' })).toBeVisible();
   expect((await member.api.get('/me')).body.memberships).toEqual([]);
 });
+
+test('a removed member is returned to the customer side', async ({
+  server,
+  openApp,
+}) => {
+  const business = await createTestBusiness(server);
+  const member = await createTestMember(server, business, ['reports']);
+  const page = await openApp({ user: member, business, path: '/reports' });
+  await expect(page.getByText('Doluluk')).toBeVisible();
+
+  await business.owner.api
+    .delete(`${business.panelPath}/members/${member.memberId}`)
+    .expect(204);
+
+  await expect(page.getByRole('heading', { name: 'Keşfet' })).toBeVisible();
+});

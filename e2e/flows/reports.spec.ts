@@ -1,7 +1,15 @@
-import { createTestBusiness } from '../../server/test/factories.ts';
+import {
+  createTestBusiness,
+  createTestMember,
+} from '../../server/test/factories.ts';
 import { MONDAY } from '../../server/test/time.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { createMarkedBooking, exportFile, openTab } from './panel-page.ts';
+import {
+  createMarkedBooking,
+  exportFile,
+  openTab,
+  setPermissionsWithoutEvent,
+} from './panel-page.ts';
 
 /** Two completed bookings, of 250 and 400 TRY, and one no-show. */
 async function createBusinessWithRevenue(server) {
@@ -51,4 +59,19 @@ test('the bookings of a picked period are exported with their byte order mark', 
   expect(file.name).toBe('randevular-2027-01-09-2027-01-12.csv');
   expect([...file.bytes.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
   expect(file.bytes.toString().match(/Burak Işık/g)).toHaveLength(3);
+});
+
+test('a refused export names the cause', async ({ server, openApp }) => {
+  const business = await createTestBusiness(server);
+  const member = await createTestMember(server, business, [
+    'reports',
+    'bookings',
+  ]);
+  const page = await openApp({ user: member, business, path: '/reports' });
+  await expect(page.getByText('Doluluk')).toBeVisible();
+  await setPermissionsWithoutEvent(server, member, ['reports']);
+
+  await page.getByRole('button', { name: 'Randevuları dışa aktar' }).click();
+
+  await expect(page.getByText('Bu işlem için yetkin yok.')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { useAppTheme } from '@/theme/theme';
@@ -32,7 +32,9 @@ export function BusinessSwitcher(): ReactNode {
         >
           {businessName}
         </AppText>
-        <ChevronDown size={16} color={palette.textMuted} />
+        <View>
+          <ChevronDown size={16} color={palette.textMuted} />
+        </View>
       </Touchable>
       {isOpen && <BusinessSwitcherSheet onClose={() => setIsOpen(false)} />}
     </>

@@ -33,6 +33,8 @@ export function ReportsScreen(): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isCustom = typeof period !== 'string';
   const range = isCustom ? period : getPresetRange(period, today);
+  // As a key, it resets the scroll position and the selected bar for each period.
+  const rangeKey = `${range.from}/${range.to}`;
   const reportQuery = useQuery(getReportOptions({ path, query: range }));
 
   const selectCustomRange = (customRange: DateRange): void => {
@@ -58,7 +60,7 @@ export function ReportsScreen(): ReactNode {
         }
       >
         {/* The key scrolls the row back to the chip of a newly picked range. */}
-        <ChipRow key={isCustom ? `${range.from}/${range.to}` : 'presets'}>
+        <ChipRow key={isCustom ? rangeKey : 'presets'}>
           {isCustom && (
             <Chip
               label={formatDateRange(range.from, range.to)}
@@ -76,11 +78,9 @@ export function ReportsScreen(): ReactNode {
           ))}
         </ChipRow>
       </TabHeader>
-      <ScrollContent onRefresh={reportQuery.refetch}>
+      <ScrollContent key={rangeKey} onRefresh={reportQuery.refetch}>
         <QueryContent query={reportQuery} skeleton={<ReportSkeleton />}>
-          {(report) => (
-            <ReportContent key={report.from + report.to} report={report} />
-          )}
+          {(report) => <ReportContent report={report} />}
         </QueryContent>
       </ScrollContent>
       {isPickerOpen && (

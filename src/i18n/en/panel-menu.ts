@@ -4,7 +4,7 @@ export const panelMenu: typeof source = {
   switcherLabel: 'Switch business: {{businessName}}',
   switcherTitle: 'Your businesses',
   owner: 'Owner',
-  member: 'Team member',
+  member: 'Member',
   catalog: 'Catalog',
   catalogHint: {
     barber: 'Barbers, services and prices',
