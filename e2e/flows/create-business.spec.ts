@@ -94,6 +94,7 @@ test('one person creates a barbershop and a pitch; another signs in, books each 
   await page.getByRole('tab', { name: 'Keşfet' }).click();
   await page.getByRole('button', { name: /^Moda Arena/ }).click();
   await getButton(page, 'Seç: 60 dakika').click();
+  await getButton(page, 'Devam').click();
   await openSummary(page, '20:00');
   await getButton(page, 'Onayla').click();
   await expectBookingCard(page, '20:00 – 21:00');

@@ -55,7 +55,9 @@ test('create business', async ({ openApp, server, capture, t, locale }) => {
 
   await page.getByLabel(t('settings.contact.name')).fill(LONGEST_NAME);
   await page.getByLabel(t('settings.location.address')).fill('Moda Cd. 48');
-  await page.getByLabel(t('settings.location.district')).fill('Kadıköy');
+  await page
+    .getByLabel(t('settings.location.district'), { exact: true })
+    .fill('Kadıköy');
   await locationField.fill('40,9833 29,0256');
   await pressButton(page, t('settings.location.useDevice'));
   await page.getByRole('alert').scrollIntoViewIfNeeded();
@@ -119,6 +121,7 @@ test('price rules', async ({ openApp, demo, capture, t }) => {
   await capture(page, 'catalog-service-sheet');
 
   await pressButton(page, t('catalog.priceRules.add'));
+  await capture(page, 'catalog-price-rule');
   await page.getByLabel(t('catalog.services.price')).last().fill('3000');
   await pressButton(page, t('common.save'));
   await expect(page.getByText(t('errors.price_rule_overlap'))).toBeVisible();

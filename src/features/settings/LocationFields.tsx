@@ -107,14 +107,6 @@ export function LocationFields({
           )
         }
       />
-      <Button
-        label={t('settings.location.useDevice')}
-        variant="tonal"
-        icon={LocateFixed}
-        isCompact
-        isBusy={status === 'locating'}
-        onPress={fillDeviceLocation}
-      />
       {(status === 'denied' || status === 'unavailable') && (
         <Callout
           tone="amber"
@@ -130,6 +122,14 @@ export function LocationFields({
           }
         />
       )}
+      <Button
+        label={t('settings.location.useDevice')}
+        variant="tonal"
+        icon={LocateFixed}
+        isCompact
+        isBusy={status === 'locating'}
+        onPress={fillDeviceLocation}
+      />
     </>
   );
 }
