@@ -197,3 +197,26 @@ test('staff add a service and set the final price from the agenda', async ({
     { end: toInstant(MONDAY, '11:00'), totalKurus: 35050 },
   ]);
 });
+
+test('staff record a booking on a date that has passed', async ({
+  server,
+  openApp,
+}) => {
+  const business = await createTestBusiness(server);
+  const page = await openApp({
+    user: business.owner,
+    business,
+    path: '/manual-booking',
+  });
+
+  await page.getByRole('button', { name: 'Başka gün' }).click();
+  await page.getByTestId('react-native-paper-dates-day-2027-0-8').click();
+  await page.getByRole('radio', { name: '15:00' }).click();
+  await expect(page.getByText('Geçmiş bir saate kaydediyorsun.')).toBeVisible();
+  await getSaveButton(page).click();
+
+  await expect(page.getByText('Randevu eklendi')).toBeVisible();
+  expect(await listBookings(business, '2027-01-08')).toMatchObject([
+    { start: toInstant('2027-01-08', '15:00') },
+  ]);
+});

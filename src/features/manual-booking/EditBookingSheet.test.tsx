@@ -75,3 +75,16 @@ test('a booking without a service cannot be saved', async () => {
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
+
+test("a price's error survives a change of services", async () => {
+  renderSheet();
+  await typePrice('abc');
+  await pressWhenEnabled('button', 'Save');
+
+  await pressWhenEnabled('checkbox', /Shave/);
+  await screen.findByRole('button', { name: 'Save', disabled: false });
+
+  expect(
+    screen.getByText('Enter an amount such as 250 or 250.50.'),
+  ).toBeOnTheScreen();
+});

@@ -61,7 +61,11 @@ export function EditBookingSheet({
   const form = useForm({
     defaultValues: { price: formatAmount(booking.totalKurus) },
     values: quote && { price: formatAmount(quote.totalKurus) },
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: {
+      keepDirtyValues: true,
+      keepErrors: true,
+      keepIsSubmitted: true,
+    },
   });
   const isPriceTyped = Boolean(form.formState.dirtyFields.price);
   const areServicesChanged = serviceIds.join() !== booking.serviceIds.join();
