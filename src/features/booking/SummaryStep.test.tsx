@@ -84,7 +84,7 @@ test('a retry sends the same Idempotency-Key', async () => {
 });
 
 test.each([
-  ['14:00', 'Cancel by Mon, Jan 11, 12:00'],
+  ['14:00', 'Cancel by Monday, January 11, 12:00'],
   ['09:00', /The cancellation deadline has passed/],
 ])('states the cancellation deadline of %s', async (time, expectedText) => {
   mockBookingApi({
