@@ -50,7 +50,9 @@ export function PushPromptDialog({ onClose }: { onClose(): void }): ReactNode {
   return (
     <Dialog
       icon={BellRing}
-      title={t('notices.push.promptTitle')}
+      title={t(
+        isMember ? 'notices.push.staffPromptTitle' : 'notices.push.promptTitle',
+      )}
       onClose={postponePush}
       actions={
         <>

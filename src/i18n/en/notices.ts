@@ -12,6 +12,7 @@ export const notices: typeof source = {
   push: {
     channelName: 'Bookings and news',
     promptTitle: "Know when it's your turn",
+    staffPromptTitle: 'Never miss a booking',
     freedBenefit: 'Hear at once when a slot you want frees up.',
     reminderBenefit: 'Get a reminder 2 hours before a booking.',
     staffBenefit: 'See new bookings and cancellations as they happen.',

@@ -11,6 +11,7 @@ export const notices = {
   push: {
     channelName: 'Randevular ve duyurular',
     promptTitle: 'Sıra sana gelince haber verelim',
+    staffPromptTitle: 'Hiçbir randevuyu kaçırma',
     freedBenefit: 'Beklediğin saat boşalınca hemen öğren.',
     reminderBenefit: 'Randevundan 2 saat önce hatırlatalım.',
     staffBenefit: 'Yeni randevuları ve iptalleri anında gör.',
