@@ -7,6 +7,7 @@ import { MONDAY } from '../../server/test/time.ts';
 import { expect, test } from '../support/fixtures.ts';
 import {
   confirmDialog,
+  openReportsAsMember,
   openTab,
   setPermissionsWithoutEvent,
 } from './panel-page.ts';
@@ -45,17 +46,11 @@ test('a revoked permission closes its open screen', async ({
   server,
   openApp,
 }) => {
-  const business = await createTestBusiness(server);
-  const member = await createTestMember(server, business, [
-    'agenda',
-    'reports',
-  ]);
-  const memberPage = await openApp({
-    user: member,
-    business,
-    path: '/reports',
-  });
-  await expect(memberPage.getByText('Doluluk')).toBeVisible();
+  const { business, page: memberPage } = await openReportsAsMember(
+    server,
+    openApp,
+    ['agenda', 'reports'],
+  );
   const ownerPage = await openApp({
     user: business.owner,
     business,
@@ -76,10 +71,9 @@ test('without a live event, the next refused request closes the screen', async (
   server,
   openApp,
 }) => {
-  const business = await createTestBusiness(server);
-  const member = await createTestMember(server, business, ['reports']);
-  const page = await openApp({ user: member, business, path: '/reports' });
-  await expect(page.getByText('Doluluk')).toBeVisible();
+  const { member, page } = await openReportsAsMember(server, openApp, [
+    'reports',
+  ]);
 
   await setPermissionsWithoutEvent(server, member, ['notify']);
   await page.getByRole('radio', { name: 'Bu ay' }).click();

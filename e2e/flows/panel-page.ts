@@ -1,6 +1,11 @@
 import { readFile } from 'node:fs/promises';
-import { postManualBooking } from '../../server/test/factories.ts';
+import {
+  createTestBusiness,
+  createTestMember,
+  postManualBooking,
+} from '../../server/test/factories.ts';
 import { MONDAY, toInstant } from '../../server/test/time.ts';
+import { expect } from '../support/fixtures.ts';
 
 export function openTab(page, name) {
   return page.getByRole('tab', { name }).click();
@@ -45,4 +50,13 @@ export function setPermissionsWithoutEvent(server, member, permissions) {
     .set({ permissions })
     .where('id', '=', member.memberId)
     .execute();
+}
+
+/** Opens Reports as a member of a new business, and waits for the figures. */
+export async function openReportsAsMember(server, openApp, permissions) {
+  const business = await createTestBusiness(server);
+  const member = await createTestMember(server, business, permissions);
+  const page = await openApp({ user: member, business, path: '/reports' });
+  await expect(page.getByText('Doluluk')).toBeVisible();
+  return { business, member, page };
 }

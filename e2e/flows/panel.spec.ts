@@ -4,7 +4,7 @@ import {
   createTestPitch,
 } from '../../server/test/factories.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { confirmDialog, openTab } from './panel-page.ts';
+import { confirmDialog, openReportsAsMember, openTab } from './panel-page.ts';
 
 test('switching the business keeps no screen of the previous one', async ({
   server,
@@ -57,10 +57,11 @@ test('a removed member is returned to the customer side', async ({
   server,
   openApp,
 }) => {
-  const business = await createTestBusiness(server);
-  const member = await createTestMember(server, business, ['reports']);
-  const page = await openApp({ user: member, business, path: '/reports' });
-  await expect(page.getByText('Doluluk')).toBeVisible();
+  const { business, member, page } = await openReportsAsMember(
+    server,
+    openApp,
+    ['reports'],
+  );
 
   await business.owner.api
     .delete(`${business.panelPath}/members/${member.memberId}`)

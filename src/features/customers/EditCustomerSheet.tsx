@@ -2,9 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
+import { FormSheet } from '@/components/FormSheet';
 import { FormTextField } from '@/components/FormTextField';
-import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/toast-store';
 import { usePanel } from '@/features/panel/panel-context';
 import type { Customer } from '@/services/api/generated';
@@ -50,18 +49,12 @@ export function EditCustomerSheet({
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={t('customers.editTitle')}
-      hasUnsavedChanges={form.formState.isDirty}
+      control={form.control}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('common.save')}
-          isBusy={updateCustomer.isPending}
-          requiresConnection
-          onPress={submit}
-        />
-      }
+      isBusy={updateCustomer.isPending}
+      onSubmit={submit}
     >
       <FormTextField
         control={form.control}
@@ -79,6 +72,6 @@ export function EditCustomerSheet({
         hint={t('customers.noteHint')}
         multiline
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,8 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import { showToast } from '@/components/toast-store';
 import { usePanel } from '@/features/panel/panel-context';
 import type { Member } from '@/services/api/generated';
@@ -51,18 +50,12 @@ export function EditMemberSheet({
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={formatPhone(member.phone)}
-      hasUnsavedChanges={form.formState.isDirty}
+      control={form.control}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('common.save')}
-          isBusy={updateMember.isPending}
-          requiresConnection
-          onPress={submit}
-        />
-      }
+      isBusy={updateMember.isPending}
+      onSubmit={submit}
     >
       {member.isPending && <PendingInvitationCallout phone={member.phone} />}
       <MemberFields control={form.control} />
@@ -70,6 +63,6 @@ export function EditMemberSheet({
         <TransferOwnershipButton member={member} onTransferred={onClose} />
       )}
       <RemoveMemberButton member={member} onRemoved={onClose} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,9 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
+import { FormSheet } from '@/components/FormSheet';
 import { FormTextField } from '@/components/FormTextField';
-import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/toast-store';
 import { usePanel } from '@/features/panel/panel-context';
 import { getErrorCode } from '@/services/api/errors';
@@ -41,18 +40,13 @@ export function InviteMemberSheet({ onClose }: { onClose(): void }): ReactNode {
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={t('members.invite')}
-      hasUnsavedChanges={form.formState.isDirty}
+      control={form.control}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('members.sendInvitation')}
-          isBusy={inviteMember.isPending}
-          requiresConnection
-          onPress={submit}
-        />
-      }
+      submitLabel={t('members.sendInvitation')}
+      isBusy={inviteMember.isPending}
+      onSubmit={submit}
     >
       <FormTextField
         control={form.control}
@@ -64,6 +58,6 @@ export function InviteMemberSheet({ onClose }: { onClose(): void }): ReactNode {
         autoComplete="off"
       />
       <MemberFields control={form.control} />
-    </Sheet>
+    </FormSheet>
   );
 }

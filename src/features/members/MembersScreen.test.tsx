@@ -110,3 +110,13 @@ test('a member is removed after a confirmation', async () => {
 
   expect(await screen.findByText('Member removed')).toBeOnTheScreen();
 });
+
+test('closing an edited member asks first', async () => {
+  await renderMembers();
+  await pressWhenEnabled('button', /Selin/);
+  await pressWhenEnabled('checkbox', /^Reports/);
+
+  await pressWhenEnabled('button', 'Close');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
