@@ -245,13 +245,15 @@ for (const name of ['catalog', 'hours', 'settings']) {
 
     await failRequests(page, server, dataPath);
     await page.reload();
-    await expect(page.getByText(t('common.states.errorTitle'))).toBeVisible();
+    await expect(
+      page.getByRole('heading', { name: t('common.states.errorTitle') }),
+    ).toBeVisible();
     await capture(page, `${name}-error`);
 
     await disconnectApi(page, server);
     await pressButton(page, t('common.retry'));
     await expect(
-      page.getByText(t('common.states.offlineBanner')),
+      page.getByRole('heading', { name: t('common.states.offlineTitle') }),
     ).toBeVisible();
     await capture(page, `${name}-offline`);
   });

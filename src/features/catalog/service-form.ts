@@ -7,7 +7,7 @@ export type ServiceDetails = Pick<
   'name' | 'durationMin' | 'priceKurus'
 >;
 
-export interface ServiceValues {
+interface ServiceValues {
   name: string;
   duration: string;
   price: string;

@@ -24,7 +24,7 @@ export const STEPS = [
   'services',
 ] as const;
 
-export type SetupStep = (typeof STEPS)[number];
+type SetupStep = (typeof STEPS)[number];
 
 export interface SetupFlow {
   step: SetupStep;

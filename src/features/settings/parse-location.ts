@@ -1,6 +1,6 @@
 import type { Coordinates } from '@/hooks/use-device-location';
 
-export type LocationError =
+type LocationError =
   'empty' | 'invalid' | 'outOfRange' | 'shortLink' | 'unreadableLink';
 
 const LINK = /https?:\/\/|\w\.[a-z]{2,}\//i;
