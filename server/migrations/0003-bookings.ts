@@ -18,7 +18,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       created_at timestamptz not null,
       unique (business_id, phone)
     );
-    create index on customers (business_id, name, id);
+    create index on customers (business_id, (name = ''), name, id);
     create index on customers (user_id);
     create index on customers (phone) where user_id is null;
 

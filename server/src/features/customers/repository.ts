@@ -15,6 +15,8 @@ import type {
 import { matchCustomer } from './search.ts';
 
 const SUGGESTION_COUNT = 5;
+/** Walk-ins and deleted accounts have an empty name and come last. */
+const SORT_KEY = sql`name = '', name, id`;
 
 export interface CustomerKey {
   businessId: string;
@@ -47,7 +49,7 @@ export async function findCustomers(
         max(business_date) filter (where status = 'completed') as last_visit_date
       from bookings where customer_id = c.id
     ) totals
-    order by c.name, c.id
+    order by ${SORT_KEY}
   `.execute(db);
   return rows;
 }
@@ -66,7 +68,7 @@ export async function findSuggestions(
       select resource_id, services from bookings
       where customer_id = c.id order by start_at desc limit 1
     ) latest on true
-    order by c.name, c.id
+    order by ${SORT_KEY}
   `.execute(db);
   return rows;
 }
@@ -78,10 +80,14 @@ function selectCustomers(
   const conditions = [sql`business_id = ${businessId}`];
   if (customerId) conditions.push(sql`id = ${customerId}`);
   if (search) conditions.push(matchCustomer(search));
-  if (cursor) conditions.push(sql`(name, id) > (${cursor.name}, ${cursor.id})`);
+  if (cursor) {
+    conditions.push(
+      sql`(${SORT_KEY}) > (${cursor.name === ''}, ${cursor.name}, ${cursor.id})`,
+    );
+  }
   return sql`(
     select * from customers where ${sql.join(conditions, sql` and `)}
-    order by name, id limit ${limit ?? null}
+    order by ${SORT_KEY} limit ${sql.lit(limit ?? null)}
   )`;
 }
 

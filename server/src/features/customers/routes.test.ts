@@ -208,3 +208,19 @@ test('an account that is not a customer is never suggested', async ({
 
   expect(items).toEqual([]);
 });
+
+test('customers without a name come last, across pages', async ({ server }) => {
+  const business = await createTestBusiness(server);
+  const walkIns = Array(21).fill({ customerName: undefined });
+  await bookCustomers(business, [...walkIns, ISMAIL]);
+
+  const pages = await listAllPages(
+    business.owner,
+    `${business.panelPath}/customers`,
+  );
+
+  expect(listNames(pages.flat())).toEqual([
+    'İsmail Işık',
+    ...Array(21).fill(''),
+  ]);
+});

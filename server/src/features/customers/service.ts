@@ -2,6 +2,7 @@ import { withBusinessLock } from '../../db/business-lock.ts';
 import type { Database } from '../../db/database.ts';
 import { createNotFoundError } from '../../http/errors.ts';
 import { createPage, PAGE_SIZE, type Page } from '../../http/pagination.ts';
+import { toIsoInstant } from '../../utils/local-time.ts';
 import {
   toPanelBookingResponse,
   type PanelBookingResponse,
@@ -78,6 +79,6 @@ function toCustomerResponse(row: CustomerRow): CustomerResponse {
     noShowCount: row.noShowCount,
     totalSpentKurus: row.totalSpentKurus,
     lastVisitDate: row.lastVisitDate,
-    createdAt: row.createdAt.toISOString(),
+    createdAt: toIsoInstant(row.createdAt.getTime()),
   };
 }
