@@ -145,6 +145,9 @@ test('swipes change the day and the week, and an empty cell starts a booking', a
       pathname === '/manual-booking' &&
       searchParams.get('start') === toInstant('2027-01-18', '11:30'),
   );
+
+  await getButton(page, 'Geri').click();
+  await expect(getHeading(page, '18 Ocak Pazartesi')).toBeVisible();
 });
 
 test('at 01:00 a pitch is still on the day that it opened', async ({
