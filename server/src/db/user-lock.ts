@@ -1,4 +1,4 @@
-import { ApiError } from '../http/errors.ts';
+import { createDeletedUserError } from '../http/errors.ts';
 import type { Database } from './database.ts';
 
 /** Serializes a user's writes across businesses. Take it after the business lock, never before. */
@@ -12,5 +12,5 @@ export async function lockUser(
     .where('id', '=', userId)
     .forNoKeyUpdate()
     .executeTakeFirst();
-  if (!user) throw new ApiError('unauthorized', `userId ${userId} was deleted`);
+  if (!user) throw createDeletedUserError(userId);
 }

@@ -1,3 +1,5 @@
+import DataLoader from 'dataloader';
+import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import type { PushPlatform } from '../db/tables/accounts.ts';
 import type {
@@ -13,10 +15,21 @@ export type PushTransports = Partial<Record<PushPlatform, PushTransport>>;
 /** When a user's devices disagree, the first of these statuses is the result. */
 const STATUS_PRECEDENCE = ['retry', 'delivered', 'failed', 'skipped'];
 
+interface Device {
+  userId: string;
+  token: string;
+  platform: PushPlatform;
+}
+
 /** Keeps device tokens in PostgreSQL and sends through the configured transports. */
 export class DevicePushGateway implements PushGateway {
   readonly #db: Database;
   readonly #transports: PushTransports;
+  /** Reads the devices of simultaneous sends in one query. */
+  readonly #deviceLoader = new DataLoader(
+    (userIds: readonly string[]) => this.#listDevicesByUser(userIds),
+    { cache: false },
+  );
 
   constructor(db: Database, transports: PushTransports) {
     this.#db = db;
@@ -40,11 +53,7 @@ export class DevicePushGateway implements PushGateway {
   }
 
   async send(userId: string, notice: PushNotice): Promise<PushResult> {
-    const devices = await this.#db
-      .selectFrom('pushTokens')
-      .select(['token', 'platform'])
-      .where('userId', '=', userId)
-      .execute();
+    const devices = await this.#deviceLoader.load(userId);
     const results = await Promise.all(
       devices.map(({ token, platform }) =>
         this.#sendToDevice(token, platform, notice),
@@ -56,6 +65,13 @@ export class DevicePushGateway implements PushGateway {
         STATUS_PRECEDENCE.indexOf(right.status),
     );
     return results[0] ?? { status: 'skipped' };
+  }
+
+  async #listDevicesByUser(userIds: readonly string[]): Promise<Device[][]> {
+    const { rows } = await sql<Device>`
+      select user_id, token, platform from push_tokens where user_id = any(${userIds}::uuid[])
+    `.execute(this.#db);
+    return userIds.map((id) => rows.filter(({ userId }) => userId === id));
   }
 
   async #sendToDevice(

@@ -1,10 +1,21 @@
 import type { ErrorRequestHandler } from 'express';
+import pg from 'pg';
 import { isConnectionError } from '../db/connection-errors.ts';
 import {
   ApiError,
   createValidationError,
   STATUS_BY_ERROR_CODE,
 } from './errors.ts';
+
+/** These refer only to the caller, and fail when the account is deleted during the request. */
+const CALLER_FOREIGN_KEYS = new Set([
+  'booking_series_created_by_fkey',
+  'bookings_cancelled_by_fkey',
+  'bookings_created_by_fkey',
+  'favorites_user_id_fkey',
+  'push_tokens_session_token_hash_fkey',
+  'push_tokens_user_id_fkey',
+]);
 
 // Express recognizes an error handler by its four parameters.
 export const handleError: ErrorRequestHandler = (
@@ -29,6 +40,12 @@ function toApiError(
   if (error instanceof ApiError) return error;
   if (isConnectionError(error)) {
     return new ApiError('service_unavailable', 'PostgreSQL did not answer');
+  }
+  if (
+    error instanceof pg.DatabaseError &&
+    CALLER_FOREIGN_KEYS.has(error.constraint ?? '')
+  ) {
+    return new ApiError('unauthorized', 'The session ended during the request');
   }
   if (error.status === 413) {
     return new ApiError(

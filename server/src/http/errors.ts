@@ -63,6 +63,10 @@ export function createNotFoundError(field: string, id: string): ApiError {
   return new ApiError('not_found', `No record matches ${field} ${id}`);
 }
 
+export function createDeletedUserError(userId: string): ApiError {
+  return new ApiError('unauthorized', `userId ${userId} was deleted`);
+}
+
 export function createValidationError(field: string, reason: string): ApiError {
   return new ApiError('validation_failed', `${field} ${reason}`, {
     fieldErrors: { [field]: reason },

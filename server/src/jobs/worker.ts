@@ -9,12 +9,16 @@ import {
 import type { Pool } from 'pg';
 import type { AppContext } from '../context.ts';
 import { createPool } from '../db/database.ts';
-import { DELIVERY_TASK } from '../features/notices/delivery-repository.ts';
+import {
+  completeWaitingDeliveryJobs,
+  DELIVERY_TASK,
+} from '../features/notices/delivery-repository.ts';
 import { deliverPendingPushes } from '../features/notices/delivery.ts';
 import { runSweeps } from './sweeps.ts';
 
 const SWEEP_TASK = 'run_sweeps';
 const CONCURRENCY = 4;
+const DELIVERY_PAUSE_MS = 100;
 const RESTART_DELAY_MS = 2000;
 
 export interface Worker {
@@ -58,6 +62,13 @@ async function runUntilAborted(
   await pool.end();
 }
 
+/** The pause lets jobs accumulate under load, so that one run delivers the notices of many requests. */
+async function runDeliveryJob(context: AppContext): Promise<void> {
+  await completeWaitingDeliveryJobs(context.db);
+  await deliverPendingPushes(context);
+  await sleep(DELIVERY_PAUSE_MS);
+}
+
 function createRunnerOptions(context: AppContext, pool: Pool): RunnerOptions {
   const { logger } = context;
   // A failed task is not retried by the queue: the next sweep finds its work.
@@ -70,7 +81,7 @@ function createRunnerOptions(context: AppContext, pool: Pool): RunnerOptions {
     concurrency: CONCURRENCY,
     noHandleSignals: true,
     taskList: {
-      [DELIVERY_TASK]: createTask(deliverPendingPushes),
+      [DELIVERY_TASK]: createTask(runDeliveryJob),
       [SWEEP_TASK]: createTask(runSweeps),
     },
     crontab: `* * * * * ${SWEEP_TASK} ?jobKey=${SWEEP_TASK}`,

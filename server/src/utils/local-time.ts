@@ -82,7 +82,7 @@ export function getSpanMin(startTime: string, endTime: string): number {
 // Date's own formatting would be the largest cost of a slot grid or an agenda.
 const dateByEpochDay = new Map<number, string>();
 const TIME_BY_MINUTE_OF_DAY = Array.from({ length: DAY_MIN }, (_, minute) =>
-  new Date(minute * MINUTE_MS).toISOString().slice(10),
+  new Date(minute * MINUTE_MS).toISOString().slice(10, 17),
 );
 
 /** The UTC date (YYYY-MM-DD) of an instant. */
@@ -96,10 +96,12 @@ function formatUtcDate(instantMs: number): string {
   return date;
 }
 
-/** Equals `toISOString`, and is several times faster on a whole minute. */
+/** Equals `new Date(instantMs).toISOString()` for instants since 1970. */
 export function toIsoInstant(instantMs: number): string {
-  const time = TIME_BY_MINUTE_OF_DAY[(instantMs % DAY_MS) / MINUTE_MS];
-  return time
-    ? formatUtcDate(instantMs) + time
-    : new Date(instantMs).toISOString();
+  const minuteOfDay = Math.floor((instantMs % DAY_MS) / MINUTE_MS);
+  const digits = String(instantMs % MINUTE_MS).padStart(5, '0');
+  const seconds = `${digits.slice(0, 2)}.${digits.slice(2)}Z`;
+  return (
+    formatUtcDate(instantMs) + TIME_BY_MINUTE_OF_DAY[minuteOfDay] + seconds
+  );
 }

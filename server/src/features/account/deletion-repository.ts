@@ -27,6 +27,14 @@ export async function lockRelatedBusinesses(
   return rows.map(({ id }) => id);
 }
 
+export async function hasCustomerRecords(
+  db: Database,
+  user: UserIdentity,
+): Promise<boolean> {
+  const { rows } = await selectCustomerIds(user).execute(db);
+  return rows.length > 0;
+}
+
 export async function listFutureBookings(
   db: Database,
   user: UserIdentity,

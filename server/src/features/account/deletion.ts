@@ -9,24 +9,41 @@ import {
   deleteAlerts,
   deleteUser,
   findOwnedBusiness,
+  hasCustomerRecords,
   listFutureBookings,
   lockRelatedBusinesses,
   lockUserForDeletion,
 } from './deletion-repository.ts';
 import type { UserIdentity } from './repository.ts';
 
-export function deleteAccount(
+/** The user became a customer of a business that the transaction has not locked. */
+class NewCustomerRecordError extends Error {}
+
+export async function deleteAccount(
+  context: AppContext,
+  user: UserIdentity,
+): Promise<void> {
+  try {
+    await attemptDeletion(context, user);
+  } catch (error) {
+    if (!(error instanceof NewCustomerRecordError)) throw error;
+    await deleteAccount(context, user);
+  }
+}
+
+function attemptDeletion(
   { db, clock }: AppContext,
   user: UserIdentity,
 ): Promise<void> {
   const now = clock.now();
   return db.transaction().execute(async (transaction) => {
-    // Business rows are locked before the user row. The second pass covers a
-    // first booking elsewhere that committed while the user row was unlocked.
     await removeFromBusinesses(transaction, user, now);
     await deleteAlerts(transaction, user.id);
     await lockUserForDeletion(transaction, user.id);
-    await removeFromBusinesses(transaction, user, now);
+    // Locking another business after the user row could deadlock with a booking there.
+    if (await hasCustomerRecords(transaction, user)) {
+      throw new NewCustomerRecordError();
+    }
 
     const ownedBusiness = await findOwnedBusiness(transaction, user.id);
     if (ownedBusiness) {

@@ -68,19 +68,15 @@ export function markAlertsNotified(
 }
 
 /** Deletes the user's active alerts on time that they now hold. */
-export async function deleteHeldAlerts(
-  transaction: Database,
+export function createHeldAlertDeletion(
   { userId, businessId }: { userId: string | null; businessId: string },
   heldRanges: BookedRange[],
-): Promise<void> {
-  if (!userId) return;
-  await transaction
-    .deleteFrom('slotAlerts')
-    .where('userId', '=', userId)
-    .where('businessId', '=', businessId)
-    .where('status', '=', 'active')
-    .where(matchRanges(heldRanges))
-    .execute();
+): RawBuilder<unknown> {
+  return sql`
+    delete from slot_alerts
+    where user_id = ${userId} and business_id = ${businessId} and status = 'active'
+      and ${matchRanges(heldRanges)}
+  `;
 }
 
 export function insertAlert(

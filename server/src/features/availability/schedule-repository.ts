@@ -22,6 +22,10 @@ export async function readSchedules(
   const { rows } = await sql<Schedule>`
     select b.id as business_id, b.schedule_version, b.name as business_name, b.type,
       b.slot_step_min, b.cancel_cutoff_min,
+      json_build_object(
+        'businessPhone', b.phone, 'address', b.address, 'district', b.district,
+        'lat', b.lat, 'lng', b.lng, 'photoId', b.photo_id
+      ) as venue,
       (
         select coalesce(json_agg(json_build_object(
           'effectiveDate', h.effective_date, 'weeklyHours', h.weekly_hours

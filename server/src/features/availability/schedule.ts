@@ -54,6 +54,16 @@ export interface ScheduleService {
   priceRules: PriceRule[];
 }
 
+/** What a booking shows of its business, apart from name and type. */
+export interface Venue {
+  businessPhone: string;
+  address: string;
+  district: string;
+  lat: number;
+  lng: number;
+  photoId: string | null;
+}
+
 export interface ScheduleKey {
   businessId: string;
   scheduleVersion: string;
@@ -68,6 +78,7 @@ export interface Schedule extends ScheduleKey {
   type: BusinessType;
   slotStepMin: number;
   cancelCutoffMin: number;
+  venue: Venue;
   /** Oldest first. */
   hoursVersions: HoursVersion[];
   /** In catalog order, archived resources included. */

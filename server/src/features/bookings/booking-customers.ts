@@ -1,16 +1,9 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { createNotFoundError } from '../../http/errors.ts';
 import type { CustomerInput } from './panel-schemas.ts';
 
 export const MAX_FUTURE_BOOKING_COUNT = 3;
-const CUSTOMER_COLUMNS = [
-  'id',
-  'userId',
-  'name',
-  'phone',
-  'isBlocked',
-] as const;
 
 export interface BookingCustomer {
   id: string;
@@ -18,21 +11,30 @@ export interface BookingCustomer {
   name: string;
   phone: string | null;
   isBlocked: boolean;
+  /** Occurrences of a series do not count. */
+  hasReachedBookingLimit: boolean;
+}
+
+function selectCustomerColumns(now: Date): RawBuilder<unknown> {
+  return sql`id, user_id, name, phone, is_blocked, (
+    select count(*) >= ${MAX_FUTURE_BOOKING_COUNT} from bookings
+    where customer_id = customers.id and start_at >= ${now}
+      and status = 'confirmed' and series_id is null
+  ) as has_reached_booking_limit`;
 }
 
 export async function getBookingCustomer(
   db: Database,
   businessId: string,
   customerId: string,
+  now: Date,
 ): Promise<BookingCustomer> {
-  const customer = await db
-    .selectFrom('customers')
-    .select(CUSTOMER_COLUMNS)
-    .where('businessId', '=', businessId)
-    .where('id', '=', customerId)
-    .executeTakeFirst();
-  if (!customer) throw createNotFoundError('customerId', customerId);
-  return customer;
+  const { rows } = await sql<BookingCustomer>`
+    select ${selectCustomerColumns(now)} from customers
+    where business_id = ${businessId} and id = ${customerId}
+  `.execute(db);
+  if (!rows[0]) throw createNotFoundError('customerId', customerId);
+  return rows[0];
 }
 
 /**
@@ -40,50 +42,28 @@ export async function getBookingCustomer(
  * with that phone. The account's name is never read, and a record that has a
  * name keeps it.
  */
-export function resolveCustomer(
+export async function resolveCustomer(
   transaction: Database,
   businessId: string,
   { customerId, customerName, customerPhone }: CustomerInput,
   now: Date,
 ): Promise<BookingCustomer> {
   if (customerId) {
-    return getBookingCustomer(transaction, businessId, customerId);
+    return getBookingCustomer(transaction, businessId, customerId, now);
   }
   const phone = customerPhone ?? null;
-  return transaction
-    .insertInto('customers')
-    .values((eb) => ({
-      businessId,
-      phone,
-      name: customerName ?? '',
-      userId: eb.selectFrom('users').select('id').where('phone', '=', phone),
-      createdAt: now,
-    }))
-    .onConflict((conflict) =>
-      conflict.columns(['businessId', 'phone']).doUpdateSet((eb) => ({
-        userId: eb.ref('excluded.userId'),
-        name: sql`coalesce(nullif(customers.name, ''), excluded.name)`,
-      })),
+  // The row lock waits for a deletion of the account, and then finds no user.
+  const { rows } = await sql<BookingCustomer>`
+    insert into customers (business_id, phone, name, user_id, created_at)
+    values (
+      ${businessId}, ${phone}, ${customerName ?? ''},
+      (select id from users where phone = ${phone} for key share), ${now}
     )
-    .returning(CUSTOMER_COLUMNS)
-    .executeTakeFirstOrThrow();
-}
-
-/** Occurrences of a series do not count. */
-export async function hasReachedBookingLimit(
-  db: Database,
-  customerId: string,
-  now: Date,
-): Promise<boolean> {
-  const { bookingCount } = await db
-    .selectFrom('bookings')
-    .select((eb) => eb.fn.countAll<number>().as('bookingCount'))
-    .where('customerId', '=', customerId)
-    .where('startAt', '>=', now)
-    .where('status', '=', 'confirmed')
-    .where('seriesId', 'is', null)
-    .executeTakeFirstOrThrow();
-  return bookingCount >= MAX_FUTURE_BOOKING_COUNT;
+    on conflict (business_id, phone) do update
+    set user_id = excluded.user_id, name = coalesce(nullif(customers.name, ''), excluded.name)
+    returning ${selectCustomerColumns(now)}
+  `.execute(transaction);
+  return rows[0] as BookingCustomer;
 }
 
 export function countCustomerVisits(

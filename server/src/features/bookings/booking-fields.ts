@@ -76,6 +76,6 @@ export function toBookingFields(
     seriesId: row.seriesId,
     createdBy: row.createdBy,
     cancelledBy: row.cancelledBy,
-    createdAt: row.createdAt.toISOString(),
+    createdAt: toIsoInstant(row.createdAt.getTime()),
   };
 }

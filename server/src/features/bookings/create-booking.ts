@@ -2,16 +2,15 @@ import { createHash } from 'node:crypto';
 import type { AppContext } from '../../context.ts';
 import { withBusinessLock } from '../../db/business-lock.ts';
 import type { Database } from '../../db/database.ts';
-import { lockUser } from '../../db/user-lock.ts';
-import { ApiError } from '../../http/errors.ts';
+import { ApiError, createDeletedUserError } from '../../http/errors.ts';
 import type { SessionUser } from '../auth/sessions.ts';
 import { getOfferedSlot } from '../availability/lookup.ts';
 import { resolveSchedule } from '../availability/schedule-cache.ts';
-import type { ScheduleKey } from '../availability/schedule.ts';
+import type { Schedule, ScheduleKey } from '../availability/schedule.ts';
 import { resolveSelection } from '../availability/selection.ts';
+import { getResource } from '../catalog/catalog.ts';
 import { createNotices } from '../notices/create-notices.ts';
 import {
-  hasReachedBookingLimit,
   MAX_FUTURE_BOOKING_COUNT,
   resolveCustomer,
 } from './booking-customers.ts';
@@ -31,39 +30,39 @@ import {
   getUserBookingRow,
   type UserBookingRow,
 } from './user-repository.ts';
-import { insertBooking } from './write-bookings.ts';
+import { insertBooking, type BookingRow } from './write-bookings.ts';
 
 interface BookingRequest extends BookingInput {
   user: SessionUser;
   idempotencyKey: string | undefined;
 }
 
-export function createBooking(
+export async function createBooking(
   { db, clock }: AppContext,
   request: BookingRequest,
 ): Promise<BookingResponse> {
-  return withBusinessLock(
+  const booking = await withBusinessLock(
     db,
     request.businessId,
-    async (transaction, scheduleKey) => {
-      // One idempotency key can arrive for two businesses at once.
-      await lockUser(transaction, request.user.id);
-      const booking =
-        (await findRepeatedBooking(transaction, request)) ??
-        (await bookSlot(transaction, scheduleKey, request, clock.now()));
-      return toBookingResponse(booking);
-    },
-  );
+    (transaction, scheduleKey) =>
+      bookSlot(transaction, scheduleKey, request, clock.now()),
+  ).catch(async (error) => {
+    // A repeated request always fails, at the latest on the unique index of its key.
+    const repeatedBooking = await findRepeatedBooking(db, request);
+    if (!repeatedBooking) throw error;
+    return repeatedBooking;
+  });
+  return toBookingResponse(booking);
 }
 
 async function findRepeatedBooking(
-  transaction: Database,
+  db: Database,
   request: BookingRequest,
 ): Promise<UserBookingRow | undefined> {
   const { user, idempotencyKey } = request;
   if (!idempotencyKey) return undefined;
   const booking = await findBookingByIdempotencyKey(
-    transaction,
+    db,
     user.id,
     idempotencyKey,
   );
@@ -74,7 +73,7 @@ async function findRepeatedBooking(
       `Idempotency-Key ${idempotencyKey} was used for a different request`,
     );
   }
-  return getUserBookingRow(transaction, user.id, booking.id);
+  return getUserBookingRow(db, user.id, booking.id);
 }
 
 async function bookSlot(
@@ -92,8 +91,9 @@ async function bookSlot(
     { customerName: user.name, customerPhone: user.phone },
     now,
   );
+  if (customer.userId !== user.id) throw createDeletedUserError(user.id);
   assertNotBlocked(customer.isBlocked, businessId);
-  if (await hasReachedBookingLimit(transaction, customer.id, now)) {
+  if (customer.hasReachedBookingLimit) {
     throw new ApiError(
       'booking_limit_reached',
       `A customer can hold ${MAX_FUTURE_BOOKING_COUNT} future bookings at businessId ${businessId}`,
@@ -104,7 +104,7 @@ async function bookSlot(
   );
   assertExpectedTotal(terms.totalKurus, request.expectedTotalKurus);
 
-  const { id } = await insertBooking(
+  const row = await insertBooking(
     transaction,
     {
       businessId,
@@ -117,7 +117,7 @@ async function bookSlot(
     },
     terms,
   );
-  const booking = await getUserBookingRow(transaction, user.id, id);
+  const booking = toUserBookingRow(row, schedule, user);
   const customerDrafts = draftCustomerNotices(
     schedule,
     booking,
@@ -132,6 +132,23 @@ async function bookSlot(
   );
   await createNotices(transaction, [...customerDrafts, ...staffDrafts], now);
   return booking;
+}
+
+function toUserBookingRow(
+  row: BookingRow,
+  schedule: Schedule,
+  user: SessionUser,
+): UserBookingRow {
+  return {
+    ...row,
+    ...schedule.venue,
+    resourceName: getResource(schedule, row.resourceId).name,
+    customerName: user.name,
+    customerPhone: user.phone,
+    businessName: schedule.businessName,
+    businessType: schedule.type,
+    cancelCutoffMin: schedule.cancelCutoffMin,
+  };
 }
 
 function hashRequest(input: BookingInput): string {

@@ -115,5 +115,8 @@ export type PanelBookingDetail = z.infer<typeof panelBookingDetailSchema>;
 export function toPanelBookingResponse(
   row: PanelBookingRow,
 ): PanelBookingResponse {
-  return { ...toBookingFields(row), isCustomerBlocked: row.isCustomerBlocked };
+  // A spread would copy every field of each booking of an agenda.
+  return Object.assign(toBookingFields(row), {
+    isCustomerBlocked: row.isCustomerBlocked,
+  });
 }

@@ -1,6 +1,5 @@
 import type { AppContext } from '../../context.ts';
 import { withBusinessLock } from '../../db/business-lock.ts';
-import type { Database } from '../../db/database.ts';
 import type { Membership } from '../../http/access.ts';
 import { toIsoRange } from '../../utils/time-range.ts';
 import {
@@ -19,7 +18,6 @@ import { createNotices } from '../notices/create-notices.ts';
 import {
   countCustomerVisits,
   getBookingCustomer,
-  hasReachedBookingLimit,
   resolveCustomer,
   type BookingCustomer,
 } from './booking-customers.ts';
@@ -65,7 +63,7 @@ export async function getPanelQuote(
   const schedule = await getSchedule(db, businessId);
   const selection = await loadSelection(db, schedule, { ...input, businessId });
   const customer = customerId
-    ? await getBookingCustomer(db, businessId, customerId)
+    ? await getBookingCustomer(db, businessId, customerId, now)
     : undefined;
   const quote = await getQuote(db, { schedule, selection, start });
   assertWithinHorizon(
@@ -80,7 +78,7 @@ export async function getPanelQuote(
     isTaken: quote.isTaken,
     warnings:
       customer && !selection.booking
-        ? await listNewBookingWarnings(db, quote, customer, now)
+        ? listNewBookingWarnings(quote, customer, now)
         : quote.warnings,
   };
 }
@@ -104,9 +102,7 @@ export function createPanelBooking(
     );
     if (quote.isTaken) throw createSlotTakenError(quote.start);
     if (!input.ignoreWarnings) {
-      assertNoWarnings(
-        await listNewBookingWarnings(transaction, quote, customer, now),
-      );
+      assertNoWarnings(listNewBookingWarnings(quote, customer, now));
     }
 
     const booking = await insertBooking(
@@ -125,15 +121,13 @@ export function createPanelBooking(
   });
 }
 
-async function listNewBookingWarnings(
-  db: Database,
+function listNewBookingWarnings(
   quote: Quote,
   customer: BookingCustomer,
   now: Date,
-): Promise<BookingWarning[]> {
+): BookingWarning[] {
   const isOverLimit =
-    quote.start >= now.getTime() &&
-    (await hasReachedBookingLimit(db, customer.id, now));
+    quote.start >= now.getTime() && customer.hasReachedBookingLimit;
   return isOverLimit
     ? [...quote.warnings, 'over_customer_limit']
     : quote.warnings;

@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../db/database.ts';
 import { createNotFoundError } from '../../http/errors.ts';
 import type { BookingFieldsRow } from './booking-fields.ts';
@@ -56,17 +56,10 @@ export async function listAgendaUserIds(
   db: Database,
   businessId: string,
 ): Promise<string[]> {
-  const members = await db
-    .selectFrom('members')
-    .innerJoin('businesses', 'businesses.id', 'members.businessId')
-    .select('members.userId')
-    .where('members.businessId', '=', businessId)
-    .where((eb) =>
-      eb.or([
-        eb('members.permissions', '&&', eb.val(['agenda', 'bookings'])),
-        eb('members.userId', '=', eb.ref('businesses.ownerId')),
-      ]),
-    )
-    .execute();
-  return members.flatMap(({ userId }) => userId ?? []);
+  const { rows } = await sql<{ userId: string }>`
+    select m.user_id from members m join businesses b on b.id = m.business_id
+    where m.business_id = ${businessId} and m.user_id is not null
+      and (m.permissions && '{agenda,bookings}' or m.user_id = b.owner_id)
+  `.execute(db);
+  return rows.map(({ userId }) => userId);
 }

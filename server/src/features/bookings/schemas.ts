@@ -83,8 +83,7 @@ export type BookingsQuery = z.infer<typeof bookingsQuerySchema>;
 export type BookingResponse = z.infer<typeof bookingSchema>;
 
 export function toBookingResponse(row: UserBookingRow): BookingResponse {
-  return {
-    ...toBookingFields(row),
+  return Object.assign(toBookingFields(row), {
     cancelDeadline: getCancelDeadline(
       row.startAt,
       row.cancelCutoffMin,
@@ -100,5 +99,5 @@ export function toBookingResponse(row: UserBookingRow): BookingResponse {
       lng: row.lng,
       photoUrl: getPhotoUrl(row.photoId),
     },
-  };
+  });
 }

@@ -1,55 +1,34 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Database, Tables } from '../../db/database.ts';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../db/database.ts';
 import type { BusinessType } from '../../db/tables/businesses.ts';
 import { createNotFoundError } from '../../http/errors.ts';
 import { PAGE_SIZE } from '../../http/pagination.ts';
 import { MINUTE_MS } from '../../utils/local-time.ts';
+import type { Venue } from '../availability/schedule.ts';
 import { MAX_BOOKING_DURATION_MIN } from '../availability/selection.ts';
 import type { BookingFieldsRow } from './booking-fields.ts';
 
 /** A booking as its customer sees it: under the account's name, not the business's record. */
-export interface UserBookingRow extends BookingFieldsRow {
+export interface UserBookingRow extends BookingFieldsRow, Venue {
   businessName: string;
   businessType: BusinessType;
-  businessPhone: string;
-  address: string;
-  district: string;
-  lat: number;
-  lng: number;
-  photoId: string | null;
   cancelCutoffMin: number;
 }
 
-type UserBookingSelect = SelectQueryBuilder<
-  Tables,
-  'bookings' | 'businesses' | 'resources' | 'users',
-  UserBookingRow
->;
-
 type SortKey = [startAt: Date, id: string];
 
-function selectUserBookings(db: Database, userId: string): UserBookingSelect {
-  return db
-    .selectFrom('bookings')
-    .innerJoin('businesses', 'businesses.id', 'bookings.businessId')
-    .innerJoin('resources', 'resources.id', 'bookings.resourceId')
-    .innerJoin('users', 'users.id', 'bookings.userId')
-    .selectAll('bookings')
-    .select([
-      'resources.name as resourceName',
-      'users.name as customerName',
-      'users.phone as customerPhone',
-      'businesses.name as businessName',
-      'businesses.type as businessType',
-      'businesses.phone as businessPhone',
-      'businesses.address',
-      'businesses.district',
-      'businesses.lat',
-      'businesses.lng',
-      'businesses.photoId',
-      'businesses.cancelCutoffMin',
-    ])
-    .where('bookings.userId', '=', userId);
+/** Ends in its where clause, so that a caller can add conditions. */
+function selectUserBookings(userId: string): RawBuilder<unknown> {
+  return sql`
+    select bookings.*, r.name as resource_name, u.name as customer_name, u.phone as customer_phone,
+      b.name as business_name, b.type as business_type, b.phone as business_phone,
+      b.address, b.district, b.lat, b.lng, b.photo_id, b.cancel_cutoff_min
+    from bookings
+    join businesses b on b.id = bookings.business_id
+    join resources r on r.id = bookings.resource_id
+    join users u on u.id = bookings.user_id
+    where bookings.user_id = ${userId}
+  `;
 }
 
 export async function getUserBookingRow(
@@ -57,11 +36,11 @@ export async function getUserBookingRow(
   userId: string,
   bookingId: string,
 ): Promise<UserBookingRow> {
-  const booking = await selectUserBookings(db, userId)
-    .where('bookings.id', '=', bookingId)
-    .executeTakeFirst();
-  if (!booking) throw createNotFoundError('bookingId', bookingId);
-  return booking;
+  const { rows } = await sql<UserBookingRow>`
+    ${selectUserBookings(userId)} and bookings.id = ${bookingId}
+  `.execute(db);
+  if (!rows[0]) throw createNotFoundError('bookingId', bookingId);
+  return rows[0];
 }
 
 export function findBookingByIdempotencyKey(
@@ -87,11 +66,11 @@ export function listUpcomingBookingRows(
   const earliestStart = new Date(
     now.getTime() - MAX_BOOKING_DURATION_MIN * MINUTE_MS,
   );
-  const query = selectUserBookings(db, userId)
-    .where('bookings.status', '=', 'confirmed')
-    .where('bookings.startAt', '>', earliestStart)
-    .where('bookings.endAt', '>', now);
-  return listPageRows(query, 'asc', cursor);
+  const query = sql`
+    ${selectUserBookings(userId)} and bookings.status = 'confirmed'
+      and bookings.start_at > ${earliestStart} and bookings.end_at > ${now}
+  `;
+  return listPageRows(db, query, 'asc', cursor);
 }
 
 /** Every other booking, latest first, except the weeks that the end of a series removed. */
@@ -101,35 +80,33 @@ export function listPastBookingRows(
   now: Date,
   cursor?: SortKey,
 ): Promise<UserBookingRow[]> {
-  const query = selectUserBookings(db, userId).where(sql<boolean>`
-    (bookings.status != 'confirmed' or bookings.end_at <= ${now})
+  const query = sql`
+    ${selectUserBookings(userId)}
+    and (bookings.status != 'confirmed' or bookings.end_at <= ${now})
     and not exists (
       select from booking_series
       where booking_series.id = bookings.series_id
         and bookings.status = 'cancelled'
         and bookings.start_at >= booking_series.ended_at
     )
-  `);
-  return listPageRows(query, 'desc', cursor);
+  `;
+  return listPageRows(db, query, 'desc', cursor);
 }
 
-function listPageRows(
-  query: UserBookingSelect,
+async function listPageRows(
+  db: Database,
+  query: RawBuilder<unknown>,
   direction: 'asc' | 'desc',
   cursor?: SortKey,
 ): Promise<UserBookingRow[]> {
-  const remainingQuery = cursor
-    ? query.where((eb) =>
-        eb(
-          eb.refTuple('bookings.startAt', 'bookings.id'),
-          direction === 'asc' ? '>' : '<',
-          eb.tuple(...cursor),
-        ),
-      )
-    : query;
-  return remainingQuery
-    .orderBy('bookings.startAt', direction)
-    .orderBy('bookings.id', direction)
-    .limit(PAGE_SIZE + 1)
-    .execute();
+  const operator = sql.raw(direction === 'asc' ? '>' : '<');
+  const cursorCondition = cursor
+    ? sql`(bookings.start_at, bookings.id) ${operator} (${sql.join(cursor)})`
+    : sql`true`;
+  const { rows } = await sql<UserBookingRow>`
+    ${query} and ${cursorCondition}
+    order by bookings.start_at ${sql.raw(direction)}, bookings.id ${sql.raw(direction)}
+    limit ${sql.lit(PAGE_SIZE + 1)}
+  `.execute(db);
+  return rows;
 }

@@ -1,9 +1,9 @@
-import type { Insertable, Selectable } from 'kysely';
+import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database, Tables } from '../../db/database.ts';
 import type { BookingStatus } from '../../db/tables/bookings.ts';
 import { subtractRanges } from '../../utils/time-range.ts';
 import { notifyOverlappingAlerts } from '../alerts/notify-alerts.ts';
-import { deleteHeldAlerts } from '../alerts/repository.ts';
+import { createHeldAlertDeletion } from '../alerts/repository.ts';
 import type { Schedule } from '../availability/schedule.ts';
 import type { BookingCustomer } from './booking-customers.ts';
 import {
@@ -37,26 +37,32 @@ export async function insertBookings(
   termsList: BookingTerms[],
 ): Promise<BookingRow[]> {
   if (termsList.length === 0) return [];
-  const bookings = await transaction
-    .insertInto('bookings')
-    .values(
-      termsList.map((terms) => ({
-        ...values,
-        ...toBookingValues(terms),
-        customerId: customer.id,
-        userId: customer.userId,
-        status: 'confirmed' as const,
-        reminderDueAt: getReminderDueAt(terms.start, customer.phone, now),
-        createdAt: now,
-      })),
-    )
-    .returningAll()
-    .execute();
-  await deleteHeldAlerts(
-    transaction,
+  const rows = termsList.map((terms) => {
+    const row = toBookingValues(terms);
+    return sql`(
+      ${values.businessId}, ${row.resourceId}, ${customer.id}, ${customer.userId},
+      ${values.seriesId ?? null}, ${row.services}, ${row.startAt}, ${row.endAt}, ${row.businessDate},
+      ${row.totalKurus}, 'confirmed', ${values.source}, ${values.idempotencyKey ?? null},
+      ${values.requestHash ?? null}, ${getReminderDueAt(terms.start, customer.phone, now)},
+      ${values.createdBy ?? null}, ${now}
+    )`;
+  });
+  const alertDeletion = createHeldAlertDeletion(
     { userId: customer.userId, businessId: values.businessId },
-    bookings.map(toBookedRange),
+    termsList.map(({ resourceId, start, end }) => ({ resourceId, start, end })),
   );
+  const { rows: bookings } = await sql<BookingRow>`
+    with deleted_alerts as (${alertDeletion})
+    insert into bookings (
+      business_id, resource_id, customer_id, user_id,
+      series_id, services, start_at, end_at, business_date,
+      total_kurus, status, source, idempotency_key,
+      request_hash, reminder_due_at,
+      created_by, created_at
+    )
+    values ${sql.join(rows)}
+    returning *
+  `.execute(transaction);
   return bookings;
 }
 
@@ -109,7 +115,7 @@ export async function saveBookingChange(
   const heldRanges = isOccupyingStatus(status)
     ? [toBookedRange(changedBooking)]
     : [];
-  await deleteHeldAlerts(transaction, booking, heldRanges);
+  await createHeldAlertDeletion(booking, heldRanges).execute(transaction);
   if (isOccupyingStatus(booking.status)) {
     const { resourceId } = booking;
     const freedRanges = subtractRanges(

@@ -28,6 +28,16 @@ export async function enqueueDeliveryJob(db: Database): Promise<void> {
   await sql`select ${enqueueDeliveryExpression}`.execute(db);
 }
 
+/** Removes the waiting jobs. Their notices are committed, so a delivery that starts afterwards covers them. */
+export async function completeWaitingDeliveryJobs(db: Database): Promise<void> {
+  await sql`
+    select count(*) from graphile_worker.complete_jobs(array(
+      select id from graphile_worker.jobs
+      where task_identifier = ${DELIVERY_TASK} and locked_at is null
+    ))
+  `.execute(db);
+}
+
 export async function hasDueNotices(db: Database, now: Date): Promise<boolean> {
   const { rows } = await sql`
     select 1 from notices

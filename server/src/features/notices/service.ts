@@ -2,6 +2,7 @@ import type { Database } from '../../db/database.ts';
 import type { Locale } from '../../db/tables/accounts.ts';
 import { createNotFoundError } from '../../http/errors.ts';
 import { createPage, type Page } from '../../http/pagination.ts';
+import { toIsoInstant } from '../../utils/local-time.ts';
 import type { SessionUser } from '../auth/sessions.ts';
 import { publishEvents } from '../events/publish-events.ts';
 import {
@@ -57,6 +58,6 @@ function toNoticeResponse(row: NoticeRow, locale: Locale): NoticeResponse {
     bookingId: row.bookingId,
     target: getNoticeTarget(row),
     read: row.read,
-    sentAt: row.sentAt.toISOString(),
+    sentAt: toIsoInstant(row.sentAt.getTime()),
   };
 }

@@ -82,6 +82,7 @@ async function insertDueOccurrences(
     transaction,
     businessId,
     customerId,
+    now,
   );
   await insertBookings(
     transaction,

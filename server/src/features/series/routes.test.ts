@@ -368,3 +368,18 @@ describe('extension, two days after creation', () => {
     expect(response.status).toBe(201);
   });
 });
+
+test('a business with 500 active series cannot create another', async ({
+  server,
+}) => {
+  const pitch = await createTestPitch(server);
+  await postSeries(pitch).expect(201);
+  const [series] = await listRows(server, 'bookingSeries');
+  const copies = Array(498).fill({ ...series, id: undefined });
+  await server.db.insertInto('bookingSeries').values(copies).execute();
+  await postSeries(pitch, { weekday: 3 }).expect(201);
+
+  const response = await postSeries(pitch, { weekday: 4 });
+
+  expect(response.body.code).toBe('item_limit_reached');
+});

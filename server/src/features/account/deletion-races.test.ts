@@ -1,0 +1,109 @@
+import { expect, vi } from 'vitest';
+import { listRows } from '../../../test/booking-factories.ts';
+import {
+  createTestBusiness,
+  createTestMember,
+  createTestUser,
+  postBooking,
+  postManualBooking,
+} from '../../../test/factories.ts';
+import { test } from '../../../test/fixtures.ts';
+import { toInstant, TUESDAY } from '../../../test/time.ts';
+
+const START = toInstant(TUESDAY, '14:00');
+
+/** Sends `request` while `statement` is uncommitted, and commits once the request waits for its lock. */
+async function sendDuring(server, statement, values, request) {
+  const client = await server.pool.connect();
+  await client.query('begin');
+  await client.query(statement, values);
+  const responsePromise = request.then();
+  await vi.waitUntil(() => hasBlockedQuery(server), { timeout: 20_000 });
+  await client.query('commit');
+  client.release();
+  return responsePromise;
+}
+
+async function hasBlockedQuery(server) {
+  const { rowCount } = await server.pool.query(`
+    select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'
+  `);
+  return rowCount > 0;
+}
+
+function sendDuringDeletion(server, user, request) {
+  const statement = 'delete from users where id = $1';
+  return sendDuring(server, statement, [user.id], request);
+}
+
+test("a booking that waits for its user's deletion gets 401", async ({
+  server,
+}) => {
+  const business = await createTestBusiness(server);
+  const user = await createTestUser(server);
+
+  const response = await sendDuringDeletion(
+    server,
+    user,
+    postBooking(user, business, START),
+  );
+
+  expect(response.status).toBe(401);
+});
+
+test("a manual booking that waits for its customer's deletion is saved without an account", async ({
+  server,
+}) => {
+  const business = await createTestBusiness(server);
+  const user = await createTestUser(server);
+  const request = postManualBooking(business, START, {
+    customerPhone: user.phone,
+  });
+
+  await sendDuringDeletion(server, user, request);
+
+  expect(await listRows(server, 'bookings')).toMatchObject([{ userId: null }]);
+});
+
+test("a manual booking that waits for its author's deletion gets 401", async ({
+  server,
+}) => {
+  const business = await createTestBusiness(server);
+  const member = await createTestMember(server, business, ['bookings']);
+  const request = postManualBooking({ ...business, owner: member }, START);
+
+  const response = await sendDuringDeletion(server, member, request);
+
+  expect(response.status).toBe(401);
+});
+
+test('a booking succeeds while a member whom it notifies is deleted', async ({
+  server,
+}) => {
+  const business = await createTestBusiness(server);
+  const member = await createTestMember(server, business, ['agenda']);
+  const request = postBooking(await createTestUser(server), business, START);
+
+  const response = await sendDuringDeletion(server, member, request);
+
+  expect(response.status).toBe(201);
+});
+
+test('a customer record that commits during the deletion is anonymized', async ({
+  server,
+}) => {
+  const business = await createTestBusiness(server);
+  const user = await createTestUser(server);
+
+  await sendDuring(
+    server,
+    'insert into customers (business_id, user_id, phone, name, created_at) values ($1, $2, $3, $4, $5)',
+    [business.id, user.id, user.phone, user.name, START],
+    user.api.delete('/me').expect(204),
+  );
+
+  expect(await listRows(server, 'customers')).toMatchObject([
+    { name: '', phone: null },
+  ]);
+});
