@@ -34,6 +34,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       cancel_cutoff_min integer not null default 120,
       photo_id uuid,
       schedule_version uuid not null default gen_random_uuid(),
+      is_listed boolean not null default false,
       search_text text not null
         generated always as (normalize_search_text(name || ' ' || district)) stored,
       created_at timestamptz not null,
@@ -139,36 +140,49 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index on closures (business_id, end_at);
 
-    -- schedule_version identifies one state of a business's settings, hours and
-    -- catalog, and validates the servers' caches. It is random, because a counter
-    -- would repeat the value of a transaction that rolled back.
-    create function replace_schedule_version() returns trigger language plpgsql as $$
+    -- Maintains two columns of businesses.
+    -- schedule_version identifies one state of the settings, hours and catalog, and validates
+    -- the servers' caches. It is random: a counter would repeat a value after a rollback.
+    -- is_listed needs an open day and a service that an active resource performs.
+    create function record_schedule_change() returns trigger language plpgsql as $$
+    declare
+      changed_id uuid;
     begin
       if tg_table_name = 'businesses' then
-        update businesses set schedule_version = default where id = new.id;
+        changed_id = new.id;
       elsif tg_table_name = 'resource_versions' then
-        update businesses set schedule_version = default where id = (
-          select business_id from resources where id = coalesce(new.resource_id, old.resource_id)
-        );
+        select business_id into changed_id from resources
+        where id = coalesce(new.resource_id, old.resource_id);
       else
-        update businesses set schedule_version = default
-        where id = coalesce(new.business_id, old.business_id);
+        changed_id = coalesce(new.business_id, old.business_id);
       end if;
+
+      update businesses set schedule_version = default, is_listed = coalesce((
+        select weekly_hours <> '[]' from hours_versions where business_id = changed_id
+        order by effective_date desc limit 1
+      ), false) and exists (
+        select from services s, unnest(s.resource_ids) as performer_id
+        where s.business_id = changed_id and s.archived_at is null and (
+          select active from resource_versions where resource_id = performer_id
+          order by effective_date desc limit 1
+        )
+      )
+      where id = changed_id;
       return null;
     end $$;
 
     create trigger schedule_changed after update on businesses
       for each row when (old.schedule_version = new.schedule_version)
-      execute function replace_schedule_version();
+      execute function record_schedule_change();
     create trigger schedule_changed after insert or update or delete on hours_versions
-      for each row execute function replace_schedule_version();
+      for each row execute function record_schedule_change();
     create trigger schedule_changed after insert or update or delete on resources
-      for each row execute function replace_schedule_version();
+      for each row execute function record_schedule_change();
     create trigger schedule_changed after insert or update or delete on resource_versions
-      for each row execute function replace_schedule_version();
+      for each row execute function record_schedule_change();
     create trigger schedule_changed after insert or update or delete on services
-      for each row execute function replace_schedule_version();
+      for each row execute function record_schedule_change();
     create trigger schedule_changed after insert or update or delete on price_rules
-      for each row execute function replace_schedule_version();
+      for each row execute function record_schedule_change();
   `.execute(db);
 }

@@ -72,7 +72,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index on bookings (business_id, start_at);
     create index on bookings (user_id, start_at) where user_id is not null;
-    create index on bookings (customer_id, start_at);
+    create index on bookings (customer_id, start_at) include (status, total_kurus, business_date);
     create index on bookings (series_id, start_at) where series_id is not null;
     create index on bookings (reminder_due_at) where reminder_due_at is not null;
     create index on bookings (end_at) where status = 'confirmed';

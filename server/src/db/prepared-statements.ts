@@ -5,6 +5,9 @@ import type { Pool, PoolClient } from 'pg';
 const MAX_STATEMENT_COUNT = 500;
 const MAX_PARAMETER_COUNT = 30;
 
+/** A prepared `select *` fails once a migration adds a column to its table. */
+const ALL_COLUMNS_PATTERN = /(select |returning |, |\.)\*/;
+
 const nameByText = new Map<string, string>();
 
 /** Names the statements that Kysely sends, so that each connection parses and plans them once. */
@@ -37,7 +40,11 @@ function getStatementName(
   parameterCount: number,
 ): string | undefined {
   if (parameterCount === 0 || parameterCount > MAX_PARAMETER_COUNT) return;
-  if (!nameByText.has(text) && nameByText.size < MAX_STATEMENT_COUNT) {
+  if (
+    !nameByText.has(text) &&
+    nameByText.size < MAX_STATEMENT_COUNT &&
+    !ALL_COLUMNS_PATTERN.test(text)
+  ) {
     nameByText.set(text, `statement_${nameByText.size}`);
   }
   return nameByText.get(text);

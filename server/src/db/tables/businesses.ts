@@ -23,6 +23,7 @@ export interface BusinessTables {
     cancelCutoffMin: Generated<number>;
     photoId: string | null;
     scheduleVersion: GeneratedAlways<string>;
+    isListed: GeneratedAlways<boolean>;
     searchText: GeneratedAlways<string>;
     createdAt: Date;
     archivedAt: Date | null;

@@ -5,7 +5,7 @@ import {
   getBusinessDate,
   getOpeningRange,
   getResourceVersion,
-  getWorkingRanges,
+  isBusinessClosed,
 } from '../availability/opening-hours.ts';
 import { resolveSchedule } from '../availability/schedule-cache.ts';
 import type { Closure, Schedule } from '../availability/schedule.ts';
@@ -63,10 +63,7 @@ function createAgendaDay(
   return {
     date,
     opening: opening && toIsoRange(opening),
-    isClosed: schedule.resources.every(
-      (resource) =>
-        getWorkingRanges(schedule, resource, date, closures).length === 0,
-    ),
+    isClosed: isBusinessClosed(schedule, date, closures),
     resources,
     bookings: bookings.map(toPanelBookingResponse),
   };

@@ -103,6 +103,18 @@ export function getWorkingRanges(
   ]);
 }
 
+/** Whether no resource has an open minute on a business date. */
+export function isBusinessClosed(
+  schedule: Schedule,
+  date: string,
+  closures: ClosureRange[],
+): boolean {
+  return schedule.resources.every(
+    (resource) =>
+      getWorkingRanges(schedule, resource, date, closures).length === 0,
+  );
+}
+
 /** The closures of the whole business and those of one resource. */
 export function filterResourceClosures<Closure extends ClosureRange>(
   closures: Closure[],

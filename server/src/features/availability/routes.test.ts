@@ -239,3 +239,16 @@ describe('panel slots', () => {
     expect(body.code).toBe('booking_too_far_ahead');
   });
 });
+
+test('a day is not closed when no resource performs the service', async ({
+  server,
+}) => {
+  const business = await createTestBusiness(server);
+  await updateRow(server, 'services', business.services[0].id, {
+    resourceIds: [],
+  });
+
+  const { body } = await getSlots(business.owner, business, TUESDAY);
+
+  expect(body).toMatchObject({ isClosed: false, slots: [] });
+});

@@ -13,6 +13,7 @@ import {
   getBusinessDate,
   getOpeningRange,
   getWorkingRanges,
+  isBusinessClosed,
 } from './opening-hours.ts';
 import { priceSelection, type SelectionPrice } from './pricing.ts';
 import type { Occupancy, Schedule } from './schedule.ts';
@@ -51,9 +52,12 @@ export function generateSlots(query: SlotQuery, date: string): DaySlots {
   const slots = listCandidateStarts(query, date)
     .map((start) => createSlot(query.selection, resourceDays, start))
     .filter((slot) => slot !== undefined);
-  const isClosed = resourceDays.every(
-    ({ workingRanges }) => workingRanges.length === 0,
-  );
+  const { schedule, selection, occupancy } = query;
+  // With no qualified resource the grid is empty, but the business may be open.
+  const isClosed =
+    selection.resources.length > 0
+      ? resourceDays.every(({ workingRanges }) => workingRanges.length === 0)
+      : isBusinessClosed(schedule, date, occupancy.closures);
   return { isClosed, slots };
 }
 

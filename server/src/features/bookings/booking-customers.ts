@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
+import { lockPhone } from '../../db/phone-lock.ts';
 import { createNotFoundError } from '../../http/errors.ts';
 import type { CustomerInput } from './panel-schemas.ts';
 
@@ -37,26 +38,37 @@ export async function getBookingCustomer(
   return rows[0];
 }
 
-/**
- * Finds or creates the business's record of a customer, linked to the account
- * with that phone. The account's name is never read, and a record that has a
- * name keeps it.
- */
+/** The customer that staff name by id, by phone or as a walk-in. */
 export async function resolveCustomer(
   transaction: Database,
   businessId: string,
-  { customerId, customerName, customerPhone }: CustomerInput,
+  { customerId, customerName = '', customerPhone }: CustomerInput,
   now: Date,
 ): Promise<BookingCustomer> {
   if (customerId) {
     return getBookingCustomer(transaction, businessId, customerId, now);
   }
-  const phone = customerPhone ?? null;
+  if (customerPhone) await lockPhone(transaction, customerPhone);
+  const identity = { name: customerName, phone: customerPhone ?? null };
+  return upsertCustomer(transaction, businessId, identity, now);
+}
+
+/**
+ * Finds or creates the business's record of a customer, linked to the account
+ * with that phone. The account's name is never read, and a record that has a
+ * name keeps it.
+ */
+export async function upsertCustomer(
+  transaction: Database,
+  businessId: string,
+  { name, phone }: Pick<BookingCustomer, 'name' | 'phone'>,
+  now: Date,
+): Promise<BookingCustomer> {
   // The row lock waits for a deletion of the account, and then finds no user.
   const { rows } = await sql<BookingCustomer>`
     insert into customers (business_id, phone, name, user_id, created_at)
     values (
-      ${businessId}, ${phone}, ${customerName ?? ''},
+      ${businessId}, ${phone}, ${name},
       (select id from users where phone = ${phone} for key share), ${now}
     )
     on conflict (business_id, phone) do update

@@ -1,12 +1,11 @@
-import type { Selectable } from 'kysely';
 import { z } from 'zod';
-import type { Tables } from '../../db/database.ts';
 import {
   dateSchema,
   idSchema,
   instantOutputSchema,
 } from '../../http/schemas.ts';
 import { getUtcOffsetMin, toIsoInstant } from '../../utils/local-time.ts';
+import type { BookingRow } from './booking-columns.ts';
 
 export const bookingStatusSchema = z
   .enum(['confirmed', 'cancelled', 'completed', 'noshow'])
@@ -47,7 +46,7 @@ export const bookingFieldsSchema = z.object({
   createdAt: instantOutputSchema,
 });
 
-export interface BookingFieldsRow extends Selectable<Tables['bookings']> {
+export interface BookingFieldsRow extends BookingRow {
   resourceName: string;
   customerName: string;
   customerPhone: string | null;

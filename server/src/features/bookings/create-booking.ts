@@ -12,7 +12,7 @@ import { getResource } from '../catalog/catalog.ts';
 import { createNotices } from '../notices/create-notices.ts';
 import {
   MAX_FUTURE_BOOKING_COUNT,
-  resolveCustomer,
+  upsertCustomer,
 } from './booking-customers.ts';
 import { draftCustomerNotices, draftStaffNotices } from './booking-notices.ts';
 import {
@@ -85,12 +85,7 @@ async function bookSlot(
   const { user, businessId, serviceIds, resourceId, start } = request;
   const schedule = await resolveSchedule(transaction, scheduleKey);
   const selection = resolveSelection(schedule, serviceIds, resourceId);
-  const customer = await resolveCustomer(
-    transaction,
-    businessId,
-    { customerName: user.name, customerPhone: user.phone },
-    now,
-  );
+  const customer = await upsertCustomer(transaction, businessId, user, now);
   if (customer.userId !== user.id) throw createDeletedUserError(user.id);
   assertNotBlocked(customer.isBlocked, businessId);
   if (customer.hasReachedBookingLimit) {

@@ -1,6 +1,7 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../db/database.ts';
 import { createNotFoundError } from '../../http/errors.ts';
+import { BOOKING_COLUMNS } from './booking-columns.ts';
 import type { BookingFieldsRow } from './booking-fields.ts';
 
 /** A booking with the business's record of its customer. */
@@ -21,7 +22,7 @@ export function selectPanelBookings(
     .selectFrom('bookings')
     .innerJoin('resources', 'resources.id', 'bookings.resourceId')
     .innerJoin('customers', 'customers.id', 'bookings.customerId')
-    .selectAll('bookings')
+    .select(BOOKING_COLUMNS)
     .select([
       'resources.name as resourceName',
       'customers.name as customerName',

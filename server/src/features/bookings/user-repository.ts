@@ -6,6 +6,7 @@ import { PAGE_SIZE } from '../../http/pagination.ts';
 import { MINUTE_MS } from '../../utils/local-time.ts';
 import type { Venue } from '../availability/schedule.ts';
 import { MAX_BOOKING_DURATION_MIN } from '../availability/selection.ts';
+import { bookingColumnsSql } from './booking-columns.ts';
 import type { BookingFieldsRow } from './booking-fields.ts';
 
 /** A booking as its customer sees it: under the account's name, not the business's record. */
@@ -20,7 +21,8 @@ type SortKey = [startAt: Date, id: string];
 /** Ends in its where clause, so that a caller can add conditions. */
 function selectUserBookings(userId: string): RawBuilder<unknown> {
   return sql`
-    select bookings.*, r.name as resource_name, u.name as customer_name, u.phone as customer_phone,
+    select ${bookingColumnsSql},
+      r.name as resource_name, u.name as customer_name, u.phone as customer_phone,
       b.name as business_name, b.type as business_type, b.phone as business_phone,
       b.address, b.district, b.lat, b.lng, b.photo_id, b.cancel_cutoff_min
     from bookings

@@ -1,10 +1,11 @@
-import { sql, type Insertable, type Selectable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { Database, Tables } from '../../db/database.ts';
 import type { BookingStatus } from '../../db/tables/bookings.ts';
 import { subtractRanges } from '../../utils/time-range.ts';
 import { notifyOverlappingAlerts } from '../alerts/notify-alerts.ts';
 import { createHeldAlertDeletion } from '../alerts/repository.ts';
 import type { Schedule } from '../availability/schedule.ts';
+import { bookingColumnsSql, type BookingRow } from './booking-columns.ts';
 import type { BookingCustomer } from './booking-customers.ts';
 import {
   getReminderDueAt,
@@ -15,7 +16,7 @@ import {
 import { getPanelBookingRow, type PanelBookingRow } from './repository.ts';
 import { isOccupyingStatus } from './status.ts';
 
-export type BookingRow = Selectable<Tables['bookings']>;
+export type { BookingRow };
 
 interface NewBookings extends Pick<
   Insertable<Tables['bookings']>,
@@ -61,7 +62,7 @@ export async function insertBookings(
       created_by, created_at
     )
     values ${sql.join(rows)}
-    returning *
+    returning ${bookingColumnsSql}
   `.execute(transaction);
   return bookings;
 }

@@ -28,7 +28,8 @@ export function selectChordLength({
   lat,
   lng,
 }: Origin): RawBuilder<number | null> {
-  return sql`(location <-> to_unit_vector(${lat ?? null}, ${lng ?? null}))`;
+  // The subquery makes a prepared statement compute the origin once, not for each row.
+  return sql`(location <-> (select to_unit_vector(${lat ?? null}, ${lng ?? null})))`;
 }
 
 /** The great-circle distance of a chord, in whole metres. */

@@ -2,7 +2,7 @@ import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { Database, Tables } from '../../db/database.ts';
 import { createNotFoundError } from '../../http/errors.ts';
 import { selectChordLength, type Origin } from './location.ts';
-import { isListedExpression, type BusinessSummaryRow } from './summary.ts';
+import { type BusinessSummaryRow } from './summary.ts';
 
 type BusinessRow = Selectable<Tables['businesses']> &
   BusinessSummaryRow & { isListed: boolean };
@@ -21,7 +21,6 @@ export async function getBusinessRow(
         select from favorites where user_id = ${userId} and business_id = businesses.id
       )`.as('isFavorite'),
       selectChordLength(origin).as('chordLength'),
-      isListedExpression.as('isListed'),
     ])
     .where('id', '=', businessId)
     .where('archivedAt', 'is', null)

@@ -2,12 +2,11 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { PAGE_SIZE } from '../../http/pagination.ts';
 import { selectChordLength } from '../businesses/location.ts';
-import {
-  isListedExpression,
-  type BusinessSummaryRow,
-} from '../businesses/summary.ts';
+import type { BusinessSummaryRow } from '../businesses/summary.ts';
 import type { DiscoverQuery } from './schemas.ts';
 import { matchSearchText } from './search-text.ts';
+
+const CARD_COLUMNS = sql`id, type, name, district, photo_id, schedule_version`;
 
 interface ListedBusinessRow extends BusinessSummaryRow {
   scheduleVersion: string;
@@ -24,7 +23,8 @@ export async function findListedBusinesses(
     selectGroup(userId, query, isFavorite),
   );
   const { rows } = await sql<ListedBusinessRow>`
-    select * from (${sql.join(groups, sql` union all `)}) as candidates
+    select ${CARD_COLUMNS}, is_favorite, chord_length
+    from (${sql.join(groups, sql` union all `)}) as candidates
     order by is_favorite desc, chord_length, name, id
     limit ${sql.lit(PAGE_SIZE + 1)}
   `.execute(db);
@@ -46,9 +46,8 @@ function selectGroup(
   const favoriteIds = sql`array(select business_id from favorites where user_id = ${userId})`;
 
   const conditions = [
-    sql`archived_at is null`,
+    sql`is_listed and archived_at is null`,
     isFavorite ? sql`id = any(${favoriteIds})` : sql`id <> all(${favoriteIds})`,
-    isListedExpression,
   ];
   if (type) conditions.push(sql`type = ${type}`);
   if (search) conditions.push(matchSearchText(search));
@@ -61,7 +60,7 @@ function selectGroup(
   }
 
   return sql`(
-    select id, type, name, district, photo_id, schedule_version,
+    select ${CARD_COLUMNS},
       ${sql.lit(isFavorite)} as is_favorite, ${chordLength} as chord_length
     from businesses
     where ${sql.join(conditions, sql` and `)}

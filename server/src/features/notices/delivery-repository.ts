@@ -2,11 +2,12 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { Locale } from '../../db/tables/accounts.ts';
 import type { DeliveryState } from '../../db/tables/notices.ts';
-import type { NoticeRow } from './repository.ts';
+import { noticeColumnsSql, type NoticeRow } from './repository.ts';
 
 export const DELIVERY_TASK = 'deliver_pushes';
 
 export interface ClaimedNotice extends NoticeRow {
+  deliveryAttemptCount: number;
   locale: Locale;
   notificationsEnabled: boolean;
   broadcastsEnabled: boolean;
@@ -69,7 +70,8 @@ export async function claimDueNotices(
       delivery_due_at = ${now}::timestamptz + 2 ^ n.delivery_attempt_count * interval '1 minute'
     from due_notices, users u
     where n.id = due_notices.id and u.id = n.user_id
-    returning n.*, u.locale, u.notifications_enabled, u.broadcasts_enabled, (
+    returning ${noticeColumnsSql}, n.delivery_attempt_count,
+      u.locale, u.notifications_enabled, u.broadcasts_enabled, (
       select start_at from bookings where id = n.booking_id and status = 'confirmed'
     ) as confirmed_booking_start
   `.execute(db);

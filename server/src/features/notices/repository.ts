@@ -3,26 +3,30 @@ import type { Database, Tables } from '../../db/database.ts';
 import { PAGE_SIZE } from '../../http/pagination.ts';
 import type { NoticeSortKey } from './schemas.ts';
 
-export type NoticeRow = Selectable<Tables['notices']>;
+export type NoticeRow = Omit<
+  Selectable<Tables['notices']>,
+  `delivery${string}`
+>;
 
-export function findNoticePage(
+export const noticeColumnsSql = sql`
+  n.id, n.sequence_number, n.user_id, n.business_id, n.booking_id, n.kind, n.params, n.read, n.sent_at
+`;
+
+export async function findNoticePage(
   db: Database,
   userId: string,
   cursor: NoticeSortKey | undefined,
 ): Promise<NoticeRow[]> {
-  let query = db
-    .selectFrom('notices')
-    .selectAll()
-    .where('userId', '=', userId)
-    .orderBy('sentAt', 'desc')
-    .orderBy('sequenceNumber', 'desc')
-    .limit(PAGE_SIZE + 1);
-  if (cursor) {
-    query = query.where(
-      sql<boolean>`(sent_at, sequence_number) < (${new Date(cursor.sentAt)}, ${cursor.sequenceNumber})`,
-    );
-  }
-  return query.execute();
+  const cursorCondition = cursor
+    ? sql`(sent_at, sequence_number) < (${new Date(cursor.sentAt)}, ${cursor.sequenceNumber})`
+    : sql`true`;
+  const { rows } = await sql<NoticeRow>`
+    select ${noticeColumnsSql} from notices n
+    where user_id = ${userId} and ${cursorCondition}
+    order by sent_at desc, sequence_number desc
+    limit ${sql.lit(PAGE_SIZE + 1)}
+  `.execute(db);
+  return rows;
 }
 
 export function countUnreadNotices(
