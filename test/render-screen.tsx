@@ -1,5 +1,9 @@
-import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
-import { cleanup, render } from '@testing-library/react-native';
+import {
+  notifyManager,
+  onlineManager,
+  QueryClientProvider,
+} from '@tanstack/react-query';
+import { act, cleanup, render } from '@testing-library/react-native';
 import { Portal } from 'react-native-paper';
 import { useConfirmationStore } from '@/components/confirmation-store';
 import { ConfirmationHost } from '@/components/ConfirmationHost';
@@ -48,6 +52,9 @@ queryClient.setDefaultOptions({
   queries: { ...queries, gcTime: Infinity },
   mutations: { ...mutations, gcTime: Infinity },
 });
+
+// Query updates arrive on a timer, outside the act() scope of any user event.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeEach(() => {
   jest.clearAllMocks();
