@@ -7,36 +7,45 @@ import type { PanelBookingRow } from '../bookings/repository.ts';
 import { matchPeriod } from '../reports/repository.ts';
 import type { AgendaQuery } from './schemas.ts';
 
-interface AgendaClosures extends ScheduleKey {
+type InstantField = 'startAt' | 'endAt' | 'createdAt';
+
+type BookingJson = Omit<PanelBookingRow, InstantField> &
+  Record<InstantField, string>;
+
+interface AgendaData<Booking> extends ScheduleKey {
   closures: Closure[];
+  bookings: Booking[];
 }
 
-export async function listAgendaBookings(
+/** The bookings come as one JSON value, which parses much faster than as many wide rows. */
+export async function getAgendaData(
   db: Database,
   businessId: string,
   period: AgendaQuery,
-): Promise<PanelBookingRow[]> {
-  const { rows } = await sql<PanelBookingRow>`
-    select ${bookingColumnsSql}, r.name as resource_name,
-      c.name as customer_name, c.phone as customer_phone, c.is_blocked as is_customer_blocked
-    from bookings
-    join resources r on r.id = bookings.resource_id
-    join customers c on c.id = bookings.customer_id
-    where ${matchPeriod(businessId, period)} and bookings.status <> 'cancelled'
-    order by bookings.start_at, bookings.created_at
-  `.execute(db);
-  return rows;
-}
-
-/** The closures of the period, with the version of the business's schedule. */
-export async function getAgendaClosures(
-  db: Database,
-  businessId: string,
-  { from, to }: AgendaQuery,
-): Promise<AgendaClosures> {
-  const { rows } = await sql<AgendaClosures>`
-    select id as business_id, schedule_version, ${selectClosures(from, to)} as closures
+): Promise<AgendaData<PanelBookingRow>> {
+  const { rows } = await sql<AgendaData<BookingJson>>`
+    select id as business_id, schedule_version, ${selectClosures(period.from, period.to)} as closures, (
+      select coalesce(json_agg(booking order by "startAt", "createdAt"), '[]')
+      from (
+        select ${bookingColumnsSql}, r.name as "resourceName", c.name as "customerName",
+          c.phone as "customerPhone", c.is_blocked as "isCustomerBlocked"
+        from bookings
+        join resources r on r.id = bookings.resource_id
+        join customers c on c.id = bookings.customer_id
+        where ${matchPeriod(businessId, period)} and bookings.status <> 'cancelled'
+      ) as booking
+    ) as bookings
     from businesses where id = ${businessId}
   `.execute(db);
-  return rows[0] as AgendaClosures;
+  const data = rows[0] as AgendaData<BookingJson>;
+  return { ...data, bookings: data.bookings.map(toBookingRow) };
+}
+
+function toBookingRow(booking: BookingJson): PanelBookingRow {
+  return {
+    ...booking,
+    startAt: new Date(booking.startAt),
+    endAt: new Date(booking.endAt),
+    createdAt: new Date(booking.createdAt),
+  };
 }

@@ -12,7 +12,7 @@ import type { Closure, Schedule } from '../availability/schedule.ts';
 import { toPanelBookingResponse } from '../bookings/panel-schemas.ts';
 import type { PanelBookingRow } from '../bookings/repository.ts';
 import { listClosedRanges } from './closed-ranges.ts';
-import { listAgendaBookings, getAgendaClosures } from './repository.ts';
+import { getAgendaData } from './repository.ts';
 import type { AgendaDay, AgendaQuery, AgendaResponse } from './schemas.ts';
 
 export async function getAgenda(
@@ -21,10 +21,11 @@ export async function getAgenda(
   query: AgendaQuery,
 ): Promise<AgendaResponse> {
   const nowMs = clock.now().getTime();
-  const [{ closures, ...scheduleKey }, bookings] = await Promise.all([
-    getAgendaClosures(db, businessId, query),
-    listAgendaBookings(db, businessId, query),
-  ]);
+  const { closures, bookings, ...scheduleKey } = await getAgendaData(
+    db,
+    businessId,
+    query,
+  );
   const schedule = await resolveSchedule(db, scheduleKey);
   return {
     days: listDates(query.from, query.to).map((date) =>

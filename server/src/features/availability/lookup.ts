@@ -3,7 +3,7 @@ import { ApiError } from '../../http/errors.ts';
 import { getLocalDate, MINUTE_MS } from '../../utils/local-time.ts';
 import { getBusinessDate } from './opening-hours.ts';
 import { createQuote, type Quote } from './quote.ts';
-import { getOccupancy } from './occupancy-repository.ts';
+import { getOccupancy, type OccupancyFilter } from './occupancy-repository.ts';
 import type { Occupancy, Schedule } from './schedule.ts';
 import type { Selection } from './selection.ts';
 import { findSlot, listBookableDates, type Slot } from './slots.ts';
@@ -14,15 +14,28 @@ export interface StartRequest {
   start: Date;
 }
 
+type OfferedSlot = Slot & { businessDate: string };
+
 /** The slot, free or taken, that a customer's grid offers at `start`. */
 export async function getOfferedSlot(
   db: Database,
   request: StartRequest,
   now: Date,
-): Promise<Slot & { businessDate: string }> {
-  const { schedule, selection, start } = request;
+): Promise<OfferedSlot> {
+  return resolveOfferedSlot(
+    request,
+    await getOccupancyAtStart(db, request),
+    now,
+  );
+}
+
+/** Throws `slot_unavailable` unless the grid offers `start`. */
+export function resolveOfferedSlot(
+  { schedule, selection, start }: StartRequest,
+  occupancy: Occupancy,
+  now: Date,
+): OfferedSlot {
   const businessDate = getBusinessDate(schedule, start.getTime());
-  const occupancy = await getOccupancyAtStart(db, request);
   const slot = findSlot(
     { schedule, selection, occupancy, earliestStartMs: now.getTime() },
     start.getTime(),
@@ -46,13 +59,21 @@ export async function getQuote(
   return createQuote({ schedule, selection, occupancy }, start.getTime());
 }
 
-/** Holds only the bookings that overlap the selection at `start`. */
 function getOccupancyAtStart(
   db: Database,
-  { schedule, selection, start }: StartRequest,
+  request: StartRequest,
 ): Promise<Occupancy> {
-  return getOccupancy(db, {
-    businessId: schedule.businessId,
+  const { businessId } = request.schedule;
+  return getOccupancy(db, { businessId, ...createStartFilter(request) });
+}
+
+/** Selects only the bookings that overlap the selection at `start`. */
+export function createStartFilter({
+  schedule,
+  selection,
+  start,
+}: StartRequest): OccupancyFilter {
+  return {
     from: getBusinessDate(schedule, start.getTime()),
     to: getLocalDate(start.getTime()),
     bookingRange: {
@@ -60,5 +81,5 @@ function getOccupancyAtStart(
       end: start.getTime() + selection.durationMin * MINUTE_MS,
     },
     excludedBookingId: selection.booking?.id,
-  });
+  };
 }

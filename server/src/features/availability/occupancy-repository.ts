@@ -35,7 +35,7 @@ export interface VersionedOccupancy extends Occupancy {
 /** A resource's id, and the starts and ends of its bookings in epoch seconds. */
 type ResourceBookings = [resourceId: string, starts: number[], ends: number[]];
 
-interface OccupancyRow {
+export interface OccupancyRow {
   scheduleVersion: string;
   closures: Closure[];
   resourceBookings: ResourceBookings[];
@@ -79,7 +79,8 @@ export function selectClosures(
   )`;
 }
 
-function selectOccupancy(filter: OccupancyFilter): RawBuilder<unknown> {
+/** The columns of an `OccupancyRow` for a row of `businesses`. */
+export function selectOccupancy(filter: OccupancyFilter): RawBuilder<unknown> {
   const { from, to, excludedBookingId } = filter;
   const { start, end } = filter.bookingRange ?? getBusinessDateBounds(from, to);
   const earliestStartMs = Number(start) - MAX_BOOKING_DURATION_MIN * MINUTE_MS;
@@ -102,7 +103,7 @@ function selectOccupancy(filter: OccupancyFilter): RawBuilder<unknown> {
   `;
 }
 
-function toOccupancy(row: OccupancyRow): VersionedOccupancy {
+export function toOccupancy(row: OccupancyRow): VersionedOccupancy {
   const bookings: BookedRange[] = [];
   for (const [resourceId, starts, ends] of row.resourceBookings) {
     starts.forEach((start, index) => {

@@ -32,8 +32,11 @@ export const BOOKING_COLUMNS = COLUMN_NAMES.map(
 
 /** The same list for SQL templates, which compile several times faster than the query builder. */
 export const bookingColumnsSql = sql.raw(
-  BOOKING_COLUMNS.join(', ').replace(
-    /[A-Z]/g,
-    (letter) => `_${letter.toLowerCase()}`,
+  COLUMN_NAMES.map((name) => `bookings.${toSnakeCase(name)} as "${name}"`).join(
+    ', ',
   ),
 );
+
+function toSnakeCase(name: string): string {
+  return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}

@@ -50,7 +50,12 @@ export async function resolveCustomer(
   }
   if (customerPhone) await lockPhone(transaction, customerPhone);
   const identity = { name: customerName, phone: customerPhone ?? null };
-  return upsertCustomer(transaction, businessId, identity, now);
+  const { rows } = await createCustomerUpsert(
+    businessId,
+    identity,
+    now,
+  ).execute(transaction);
+  return rows[0] as BookingCustomer;
 }
 
 /**
@@ -58,14 +63,13 @@ export async function resolveCustomer(
  * with that phone. The account's name is never read, and a record that has a
  * name keeps it.
  */
-export async function upsertCustomer(
-  transaction: Database,
+export function createCustomerUpsert(
   businessId: string,
   { name, phone }: Pick<BookingCustomer, 'name' | 'phone'>,
   now: Date,
-): Promise<BookingCustomer> {
+): RawBuilder<BookingCustomer> {
   // The row lock waits for a deletion of the account, and then finds no user.
-  const { rows } = await sql<BookingCustomer>`
+  return sql`
     insert into customers (business_id, phone, name, user_id, created_at)
     values (
       ${businessId}, ${phone}, ${name},
@@ -74,8 +78,7 @@ export async function upsertCustomer(
     on conflict (business_id, phone) do update
     set user_id = excluded.user_id, name = coalesce(nullif(customers.name, ''), excluded.name)
     returning ${selectCustomerColumns(now)}
-  `.execute(transaction);
-  return rows[0] as BookingCustomer;
+  `;
 }
 
 export function countCustomerVisits(

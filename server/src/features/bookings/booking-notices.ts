@@ -45,6 +45,15 @@ export async function draftStaffNotices(
   event: StaffEvent,
 ): Promise<NoticeDraft[]> {
   const staffUserIds = await listAgendaUserIds(db, schedule.businessId);
+  return draftNoticesForStaff(staffUserIds, schedule, bookings, event);
+}
+
+export function draftNoticesForStaff(
+  staffUserIds: string[],
+  schedule: Schedule,
+  bookings: BookingFieldsRow[],
+  event: StaffEvent,
+): NoticeDraft[] {
   return bookings.flatMap((booking) =>
     staffUserIds
       .filter((userId) => userId !== booking.userId)

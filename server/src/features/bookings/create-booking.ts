@@ -4,17 +4,18 @@ import { withBusinessLock } from '../../db/business-lock.ts';
 import type { Database } from '../../db/database.ts';
 import { ApiError, createDeletedUserError } from '../../http/errors.ts';
 import type { SessionUser } from '../auth/sessions.ts';
-import { getOfferedSlot } from '../availability/lookup.ts';
+import { resolveOfferedSlot } from '../availability/lookup.ts';
 import { resolveSchedule } from '../availability/schedule-cache.ts';
 import type { Schedule, ScheduleKey } from '../availability/schedule.ts';
 import { resolveSelection } from '../availability/selection.ts';
 import { getResource } from '../catalog/catalog.ts';
 import { createNotices } from '../notices/create-notices.ts';
+import { MAX_FUTURE_BOOKING_COUNT } from './booking-customers.ts';
 import {
-  MAX_FUTURE_BOOKING_COUNT,
-  upsertCustomer,
-} from './booking-customers.ts';
-import { draftCustomerNotices, draftStaffNotices } from './booking-notices.ts';
+  draftCustomerNotices,
+  draftNoticesForStaff,
+} from './booking-notices.ts';
+import { loadBookingState } from './booking-state.ts';
 import {
   assertExpectedTotal,
   assertNotBlocked,
@@ -85,7 +86,13 @@ async function bookSlot(
   const { user, businessId, serviceIds, resourceId, start } = request;
   const schedule = await resolveSchedule(transaction, scheduleKey);
   const selection = resolveSelection(schedule, serviceIds, resourceId);
-  const customer = await upsertCustomer(transaction, businessId, user, now);
+  const startRequest = { schedule, selection, start };
+  const { customer, occupancy, staffUserIds } = await loadBookingState(
+    transaction,
+    user,
+    startRequest,
+    now,
+  );
   if (customer.userId !== user.id) throw createDeletedUserError(user.id);
   assertNotBlocked(customer.isBlocked, businessId);
   if (customer.hasReachedBookingLimit) {
@@ -95,7 +102,7 @@ async function bookSlot(
     );
   }
   const terms = assignFreeResource(
-    await getOfferedSlot(transaction, { schedule, selection, start }, now),
+    resolveOfferedSlot(startRequest, occupancy, now),
   );
   assertExpectedTotal(terms.totalKurus, request.expectedTotalKurus);
 
@@ -119,8 +126,8 @@ async function bookSlot(
     { event: 'booking_confirmed' },
     now,
   );
-  const staffDrafts = await draftStaffNotices(
-    transaction,
+  const staffDrafts = draftNoticesForStaff(
+    staffUserIds,
     schedule,
     [{ ...booking, customerName: customer.name }],
     { event: 'customer_booked' },

@@ -52,15 +52,21 @@ export async function getPanelBookingRow(
   return booking;
 }
 
-/** The members whose permissions open the agenda. */
+/** For a row of `businesses`, the user ids of the members whose permissions open the agenda. */
+export const agendaUserIdsExpression = sql<string[]>`array(
+  select m.user_id from members m
+  where m.business_id = businesses.id and m.user_id is not null
+    and (m.permissions && '{agenda,bookings}' or m.user_id = businesses.owner_id)
+)`;
+
 export async function listAgendaUserIds(
   db: Database,
   businessId: string,
 ): Promise<string[]> {
-  const { rows } = await sql<{ userId: string }>`
-    select m.user_id from members m join businesses b on b.id = m.business_id
-    where m.business_id = ${businessId} and m.user_id is not null
-      and (m.permissions && '{agenda,bookings}' or m.user_id = b.owner_id)
-  `.execute(db);
-  return rows.map(({ userId }) => userId);
+  const { userIds } = await db
+    .selectFrom('businesses')
+    .select(agendaUserIdsExpression.as('userIds'))
+    .where('id', '=', businessId)
+    .executeTakeFirstOrThrow();
+  return userIds;
 }
