@@ -4,7 +4,7 @@ import { idSchema, instantOutputSchema } from './schemas.ts';
 
 const errorCodes = Object.keys(STATUS_BY_ERROR_CODE) as ErrorCode[];
 
-export const affectedBookingSchema = z
+const affectedBookingSchema = z
   .object({
     id: idSchema,
     start: instantOutputSchema,

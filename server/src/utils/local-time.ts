@@ -5,7 +5,7 @@ import utc from 'dayjs/plugin/utc.js';
 dayjs.extend(utc);
 dayjs.extend(timezone);
 
-export const BUSINESS_TIME_ZONE = 'Europe/Istanbul';
+const BUSINESS_TIME_ZONE = 'Europe/Istanbul';
 export const MINUTE_MS = 60_000;
 export const DAY_MIN = 1440;
 export const DAY_MS = DAY_MIN * MINUTE_MS;

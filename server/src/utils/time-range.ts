@@ -14,7 +14,7 @@ export function toIsoRange(range: TimeRange): { start: string; end: string } {
   return { start: toIsoInstant(range.start), end: toIsoInstant(range.end) };
 }
 
-export function rangesOverlap(left: TimeRange, right: TimeRange): boolean {
+export function hasOverlap(left: TimeRange, right: TimeRange): boolean {
   return left.start < right.end && right.start < left.end;
 }
 
@@ -28,7 +28,7 @@ export function clipRanges(
   bounds: TimeRange,
 ): TimeRange[] {
   return ranges
-    .filter((range) => rangesOverlap(range, bounds))
+    .filter((range) => hasOverlap(range, bounds))
     .map((range) => ({
       start: Math.max(range.start, bounds.start),
       end: Math.min(range.end, bounds.end),
@@ -43,7 +43,7 @@ export function subtractRanges(
   let remaining = ranges;
   for (const removal of removals) {
     remaining = remaining.flatMap((range) =>
-      rangesOverlap(range, removal)
+      hasOverlap(range, removal)
         ? [
             { start: range.start, end: removal.start },
             { start: removal.end, end: range.end },

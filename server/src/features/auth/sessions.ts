@@ -1,13 +1,14 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
+import type { Locale } from '../../db/tables/accounts.ts';
 import type { Permission } from '../../http/access.ts';
 
 export interface SessionUser {
   id: string;
   phone: string;
   name: string;
-  locale: 'tr' | 'en';
+  locale: Locale;
   tokenHash: string;
 }
 

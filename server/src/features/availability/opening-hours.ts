@@ -22,7 +22,7 @@ import type {
 } from './schedule.ts';
 
 /** The weekly hours in force on `date`. The first version also covers earlier dates. */
-export function getWeeklyHours(schedule: Schedule, date: string): DayHours[] {
+function getWeeklyHours(schedule: Schedule, date: string): DayHours[] {
   const version =
     schedule.hoursVersions.findLast((item) => item.effectiveDate <= date) ??
     schedule.hoursVersions[0];

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../utils/local-time.ts';
 import {
   containsRange,
-  rangesOverlap,
+  hasOverlap,
   type TimeRange,
 } from '../../utils/time-range.ts';
 import {
@@ -40,7 +40,7 @@ export function createQuote(query: QuoteQuery, startMs: number): Quote {
     businessDate,
     isTaken: occupancy.bookings.some(
       (booking) =>
-        booking.resourceId === resource.id && rangesOverlap(booking, range),
+        booking.resourceId === resource.id && hasOverlap(booking, range),
     ),
     warnings: listHoursWarnings(query, resource, businessDate, range),
   };

@@ -6,7 +6,7 @@ import {
   type OccupancyFilter,
   type VersionedOccupancy,
 } from './occupancy-repository.ts';
-import { findScheduleVersions, readSchedules } from './schedule-repository.ts';
+import { listScheduleVersions, readSchedules } from './schedule-repository.ts';
 import type { Occupancy, Schedule, ScheduleKey } from './schedule.ts';
 
 /** In characters of JSON: about 5,000 typical businesses. */
@@ -54,7 +54,7 @@ export async function findSchedules(
   db: Database,
   businessIds: string[],
 ): Promise<Schedule[]> {
-  return resolveSchedules(db, await findScheduleVersions(db, businessIds));
+  return resolveSchedules(db, await listScheduleVersions(db, businessIds));
 }
 
 export async function getSchedule(

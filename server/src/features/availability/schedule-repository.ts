@@ -3,7 +3,7 @@ import type { Database } from '../../db/database.ts';
 import type { Schedule, ScheduleKey } from './schedule.ts';
 
 /** Archived businesses are omitted. */
-export async function findScheduleVersions(
+export async function listScheduleVersions(
   db: Database,
   businessIds: string[],
 ): Promise<ScheduleKey[]> {

@@ -6,7 +6,7 @@ import {
 } from '../../utils/local-time.ts';
 import {
   containsRange,
-  rangesOverlap,
+  hasOverlap,
   type TimeRange,
 } from '../../utils/time-range.ts';
 import {
@@ -102,7 +102,7 @@ function listResourceDays(
   const opening = getOpeningRange(schedule, date);
   if (!opening) return [];
   const dayBookings = occupancy.bookings.filter((booking) =>
-    rangesOverlap(booking, opening),
+    hasOverlap(booking, opening),
   );
   return selection.resources.map((resource) => ({
     id: resource.id,
@@ -130,8 +130,7 @@ function createSlot(
   );
   if (workingResources.length === 0) return undefined;
   const freeResource = workingResources.find(
-    ({ bookings }) =>
-      !bookings.some((booking) => rangesOverlap(booking, range)),
+    ({ bookings }) => !bookings.some((booking) => hasOverlap(booking, range)),
   );
   const { services, totalKurus } = priceSelection(selection, start);
   const freeResourceId = freeResource?.id ?? null;

@@ -80,23 +80,3 @@ export function createCustomerUpsert(
     returning ${selectCustomerColumns(now)}
   `;
 }
-
-export function countCustomerVisits(
-  db: Database,
-  customerId: string,
-): Promise<{ visitCount: number; noShowCount: number }> {
-  return db
-    .selectFrom('bookings')
-    .select(({ fn }) => [
-      fn
-        .countAll<number>()
-        .filterWhere('status', '=', 'completed')
-        .as('visitCount'),
-      fn
-        .countAll<number>()
-        .filterWhere('status', '=', 'noshow')
-        .as('noShowCount'),
-    ])
-    .where('customerId', '=', customerId)
-    .executeTakeFirstOrThrow();
-}

@@ -14,9 +14,9 @@ import {
 } from '../availability/schedule-cache.ts';
 import { resolveSelection } from '../availability/selection.ts';
 import { loadSelection } from '../availability/service.ts';
+import { getCustomer } from '../customers/service.ts';
 import { createNotices } from '../notices/create-notices.ts';
 import {
-  countCustomerVisits,
   getBookingCustomer,
   resolveCustomer,
   type BookingCustomer,
@@ -44,10 +44,12 @@ export async function getPanelBooking(
   member: Membership,
 ): Promise<PanelBookingDetail> {
   const booking = await getPanelBookingRow(db, key);
+  const { visitCount, noShowCount } = await getCustomer(db, booking);
   const canWrite = member.permissions.includes('bookings');
   return {
     ...toPanelBookingResponse(booking),
-    ...(await countCustomerVisits(db, booking.customerId)),
+    visitCount,
+    noShowCount,
     allowedStatuses: canWrite ? listAllowedStatuses(booking, clock.now()) : [],
     isEditable: canWrite && booking.status !== 'cancelled',
   };

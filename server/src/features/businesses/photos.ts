@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { withBusinessLock } from '../../db/business-lock.ts';
 import type { Database } from '../../db/database.ts';
@@ -19,13 +20,18 @@ sharp.unblock({
 // Each upload is decoded once, so the operation cache would only hold memory.
 sharp.cache(false);
 
+/** Decoding takes tens of megabytes, so uploads take turns. */
+const limitEncoding = pLimit(1);
+
 /** Returns the new photo's id. */
 export async function savePhoto(
   db: Database,
   businessId: string,
   imageBase64: string,
 ): Promise<string | null> {
-  const image = await encodePhoto(Buffer.from(imageBase64, 'base64'));
+  const image = await limitEncoding(() =>
+    encodePhoto(Buffer.from(imageBase64, 'base64')),
+  );
   return withBusinessLock(db, businessId, (transaction) =>
     replacePhoto(transaction, businessId, image),
   );

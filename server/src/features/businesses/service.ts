@@ -1,18 +1,16 @@
 import type { AppContext } from '../../context.ts';
 import { withBusinessLock } from '../../db/business-lock.ts';
 import type { Database } from '../../db/database.ts';
-import { lockUser } from '../../db/user-lock.ts';
 import { createValidationError } from '../../http/errors.ts';
 import {
   resolveAffectedBookings,
   type OnAffected,
 } from '../bookings/affected-bookings.ts';
 import { publishEvents } from '../events/publish-events.ts';
+import { assertCanOwnBusiness } from '../members/ownership-limit.ts';
 import { assertOwner, publishToMembers } from '../members/repository.ts';
-import { assertBelowLimit } from './item-limit.ts';
 import {
   archiveBusiness,
-  countOwnedBusinesses,
   getBusinessRow,
   insertBusiness,
   insertFavorite,
@@ -21,8 +19,6 @@ import {
 } from './repository.ts';
 import type { CreateBusinessInput, UpdateBusinessInput } from './schemas.ts';
 import { setUpBusiness } from './setup.ts';
-
-const MAX_OWNED_BUSINESS_COUNT = 10;
 
 /** Creates the business with its owner, hours and catalog in one transaction, and returns its id. */
 export function createBusiness(
@@ -33,12 +29,7 @@ export function createBusiness(
   const { weeklyHours, resources, services, ...settings } = input;
   const createdAt = clock.now();
   return db.transaction().execute(async (transaction) => {
-    await lockUser(transaction, owner.id);
-    assertBelowLimit(
-      'Owned businesses',
-      await countOwnedBusinesses(transaction, owner.id),
-      MAX_OWNED_BUSINESS_COUNT,
-    );
+    await assertCanOwnBusiness(transaction, owner.id);
     const businessId = await insertBusiness(transaction, {
       ...settings,
       ownerId: owner.id,

@@ -12,7 +12,7 @@ export const noticeColumnsSql = sql`
   n.id, n.sequence_number, n.user_id, n.business_id, n.booking_id, n.kind, n.params, n.read, n.sent_at
 `;
 
-export async function findNoticePage(
+export async function listNoticeRows(
   db: Database,
   userId: string,
   cursor: NoticeSortKey | undefined,

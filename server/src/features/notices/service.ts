@@ -6,7 +6,7 @@ import { toIsoInstant } from '../../utils/local-time.ts';
 import type { SessionUser } from '../auth/sessions.ts';
 import { publishEvents } from '../events/publish-events.ts';
 import {
-  findNoticePage,
+  listNoticeRows,
   setAllNoticesRead,
   setNoticeRead,
   type NoticeRow,
@@ -21,7 +21,7 @@ export async function listNotices(
   cursor: NoticeSortKey | undefined,
 ): Promise<Page<NoticeResponse>> {
   return createPage(
-    await findNoticePage(db, user.id, cursor),
+    await listNoticeRows(db, user.id, cursor),
     (row) => toNoticeResponse(row, user.locale),
     (row): NoticeSortKey => ({
       sentAt: row.sentAt.getTime(),
