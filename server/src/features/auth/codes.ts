@@ -3,8 +3,8 @@ import type { Config } from '../../config.ts';
 import type { AppContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
 import { DAY_MS, MINUTE_MS } from '../../utils/local-time.ts';
-import { hashWithSecret } from './rate-limits.ts';
 import { deleteSignInCodesUnusedSince } from './repository.ts';
+import { hashWithSecret } from './secret-hash.ts';
 
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const RESEND_DELAY_SEC = 60;
@@ -19,7 +19,7 @@ export function hashCode(config: Config, phone: string, code: string): string {
   return hashWithSecret(config, `${phone}:${code}`);
 }
 
-export function hashesMatch(left: string, right: string): boolean {
+export function isSameHash(left: string, right: string): boolean {
   return timingSafeEqual(Buffer.from(left), Buffer.from(right));
 }
 

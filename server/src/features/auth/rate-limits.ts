@@ -1,9 +1,9 @@
-import { createHmac } from 'node:crypto';
 import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Config } from '../../config.ts';
 import type { AppContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
+import { hashWithSecret } from './secret-hash.ts';
 
 type LimitName = keyof Config['rateLimits'];
 
@@ -58,13 +58,6 @@ export function getAddressSubject(address = ''): string {
   return parsedAddress.kind() === 'ipv6'
     ? parsedAddress.toByteArray().slice(0, 8).join('.')
     : parsedAddress.toString();
-}
-
-/** Keeps codes, phones and addresses unreadable in a copy of the database. */
-export function hashWithSecret(config: Config, text: string): string {
-  return createHmac('sha256', config.signInSecret)
-    .update(text)
-    .digest('base64url');
 }
 
 function createLimiter(

@@ -192,3 +192,25 @@ test('the sweep deletes the phone of an abandoned sign-in', async ({
     await server.db.selectFrom('signInCodes').selectAll().execute(),
   ).toEqual([]);
 });
+
+test.for([
+  ['a refused message does not count', new Error('HTTP 503'), 200],
+  [
+    'a message that timed out counts',
+    new DOMException('', 'TimeoutError'),
+    429,
+  ],
+])(
+  '%s toward the daily limit',
+  async ([, error, expectedStatus], { startInstance }) => {
+    const server = await startInstance({
+      environment: { SMS_DAILY_LIMIT: '1', LOG_LEVEL: 'silent' },
+    });
+    vi.spyOn(server.smsGateway, 'send').mockRejectedValueOnce(error);
+    await requestCode(server).expect(502);
+
+    const response = await requestCode(server);
+
+    expect(response.status).toBe(expectedStatus);
+  },
+);

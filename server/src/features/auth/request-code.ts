@@ -17,6 +17,8 @@ import {
 import { lockSignInCode, updateSignInCode } from './repository.ts';
 import type { CodeRequest, SentCodeResponse } from './schemas.ts';
 
+const ALL_PHONES = 'all';
+
 // ASCII only, which every provider sends as one SMS segment.
 const SMS_TEXT_BY_LOCALE: Record<Locale, (code: string) => string> = {
   tr: (code) => `Sira Sende giris kodun: ${code}. Kimseyle paylasma.`,
@@ -46,7 +48,7 @@ export async function requestCode(
       getAddressSubject(address),
     );
     await consumeRateLimit(context, 'smsPerPhone', phone);
-    await consumeRateLimit(context, 'smsTotal', 'all');
+    await consumeRateLimit(context, 'smsTotal', ALL_PHONES);
     await sendSms(context, phone, SMS_TEXT_BY_LOCALE[locale](code));
   } catch (error) {
     await updateSignInCode(db, phone, { sentAt: null });
@@ -94,6 +96,9 @@ async function sendSms(
   } catch (err) {
     context.logger.error({ err }, 'SMS gateway failed');
     await refundRateLimit(context, 'smsPerPhone', phone);
+    // A message whose request timed out may have been sent and billed.
+    const hasTimedOut = err instanceof Error && err.name === 'TimeoutError';
+    if (!hasTimedOut) await refundRateLimit(context, 'smsTotal', ALL_PHONES);
     throw new ApiError('sms_failed', 'The SMS gateway did not accept the code');
   }
 }

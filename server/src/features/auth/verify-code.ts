@@ -1,12 +1,13 @@
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
+import { lockPhone } from '../../db/phone-lock.ts';
 import { ApiError } from '../../http/errors.ts';
 import { findOrCreateUser, linkRecordsByPhone } from '../account/repository.ts';
 import { getProfile } from '../account/service.ts';
 import {
   createLockedError,
   hashCode,
-  hashesMatch,
+  isSameHash,
   LOCK_DURATION_MS,
   MAX_FAILED_ATTEMPT_COUNT,
 } from './codes.ts';
@@ -43,11 +44,12 @@ export async function verifyCode(
       throw new ApiError('code_expired', 'phone has no valid code');
     }
     // The error is returned, because throwing would roll the count back.
-    if (!hashesMatch(codeHash, hashCode(config, phone, code))) {
+    if (!isSameHash(codeHash, hashCode(config, phone, code))) {
       return recordFailedAttempt(transaction, signInCode, now);
     }
 
     await deleteSignInCode(transaction, phone);
+    await lockPhone(transaction, phone);
     const user = await findOrCreateUser(transaction, {
       phone,
       locale,

@@ -50,6 +50,7 @@ export async function listMembers(
     .execute();
   return rows.map((row) => ({
     id: row.id,
+    businessId,
     phone: row.phone,
     name: row.ownerName ?? row.name,
     isOwner: row.ownerName !== null,
@@ -80,10 +81,12 @@ export async function insertMember(
   db: Database,
   values: Omit<Insertable<Tables['members']>, 'userId'>,
 ): Promise<string> {
+  // The row lock waits for a deletion of the account, and then finds no user.
   const userId = db
     .selectFrom('users')
     .select('id')
-    .where('phone', '=', values.phone);
+    .where('phone', '=', values.phone)
+    .forKeyShare();
   const { id } = await db
     .insertInto('members')
     .values({ ...values, userId })

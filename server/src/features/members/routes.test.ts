@@ -222,3 +222,18 @@ test('of two simultaneous transfers, the second is refused', async ({
 
   expect(replies.map(({ status }) => status).sort()).toEqual([204, 403]);
 });
+
+test('a member who owns 10 businesses cannot receive another', async ({
+  server,
+}) => {
+  const { business, member } = await createBusinessWithMember(server);
+  for (let index = 0; index < 10; index += 1) {
+    await createTestBusiness(server, { owner: member });
+  }
+
+  const { body } = await sendAsOwner(business, 'put', '/owner', {
+    memberId: member.memberId,
+  });
+
+  expect(body.code).toBe('item_limit_reached');
+});

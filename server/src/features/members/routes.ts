@@ -85,7 +85,11 @@ export const memberRoutes: Route[] = [
       access: 'owner',
       params: businessParamsSchema,
       body: memberParamsSchema.pick({ memberId: true }),
-      errorCodes: ['member_not_signed_up', 'owner_required'],
+      errorCodes: [
+        'member_not_signed_up',
+        'item_limit_reached',
+        'owner_required',
+      ],
     },
     ({ context, user, params, body }) =>
       transferOwnership(context.db, { ...params, ...body, userId: user.id }),

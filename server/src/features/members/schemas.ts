@@ -23,6 +23,7 @@ export type MembershipResponse = z.infer<typeof membershipSchema>;
 export const memberSchema = z
   .object({
     id: idSchema,
+    businessId: idSchema,
     phone: z.string(),
     name: z
       .string()

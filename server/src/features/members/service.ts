@@ -1,11 +1,13 @@
 import type { AppContext } from '../../context.ts';
 import { withBusinessLock } from '../../db/business-lock.ts';
 import type { Database } from '../../db/database.ts';
+import { lockPhone } from '../../db/phone-lock.ts';
 import { permissionSchema } from '../../http/access.ts';
 import { ApiError } from '../../http/errors.ts';
 import { assertBelowLimit } from '../businesses/item-limit.ts';
 import { updateBusinessRow } from '../businesses/repository.ts';
 import { getItemById } from '../catalog/catalog.ts';
+import { assertCanOwnBusiness } from './ownership-limit.ts';
 import {
   assertOwner,
   deleteMemberRow,
@@ -44,6 +46,7 @@ export function inviteMember(
       throw new ApiError('member_exists', 'phone already belongs to a member');
     }
     assertBelowLimit('Members', members.length, MAX_MEMBER_COUNT);
+    await lockPhone(transaction, input.phone);
     const memberId = await insertMember(transaction, {
       ...input,
       businessId,
@@ -87,6 +90,7 @@ export function transferOwnership(
         `memberId ${member.id} has not signed in yet`,
       );
     }
+    await assertCanOwnBusiness(transaction, member.userId);
     const owner = await getMemberRow(transaction, businessId, 'userId', userId);
     await updateMemberRow(transaction, owner.id, {
       permissions: permissionSchema.exclude(['members']).options,
