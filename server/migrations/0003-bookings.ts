@@ -22,14 +22,18 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on customers (user_id);
     create index on customers (phone) where user_id is null;
 
+    -- service_durations_min and starts_next_day fix the weekly time range at creation,
+    -- so that later changes to the catalog or the hours do not move it.
     create table booking_series (
       id uuid primary key default gen_random_uuid(),
       business_id uuid not null references businesses,
       resource_id uuid not null references resources,
       customer_id uuid not null references customers,
       service_ids uuid[] not null,
+      service_durations_min integer[] not null,
       weekday integer not null check (weekday between 0 and 6),
       start_time text not null,
+      starts_next_day boolean not null default false,
       agreed_price_kurus integer,
       start_date date not null,
       end_date date,

@@ -113,6 +113,7 @@ function listBookingNotices(
         serviceIds: pitch.selectServices([0]).services.map(({ id }) => id),
         resourceId: null,
         isFullyFree: true,
+        hasFreeTime: true,
         ...toSlotParams(pitch, freed),
       },
     },

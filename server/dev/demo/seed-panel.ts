@@ -125,6 +125,9 @@ export async function seedSeries(
       resourceId: selection.resources[0]?.id as string,
       customerId: customer.id,
       serviceIds: selection.services.map(({ id }) => id),
+      serviceDurationsMin: selection.services.map(
+        ({ durationMin }) => durationMin,
+      ),
       weekday: getWeekday(startDate),
       startTime,
       agreedPriceKurus,

@@ -1,5 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { z } from 'zod';
+import { MINUTE_MS } from '../utils/local-time.ts';
 
 const MIN_YEAR = 2017;
 const MAX_YEAR = 2099;
@@ -22,12 +23,23 @@ export const dateSchema = z.iso
   .date()
   .refine(isSupportedYear, YEAR_RANGE_MESSAGE);
 
-/** An ISO 8601 instant on a whole minute, parsed to a Date. */
-export const instantInputSchema = z.iso
+/** An ISO 8601 instant, parsed to a Date. */
+export const exactInstantInputSchema = z.iso
   .datetime({ offset: true })
   .refine(isSupportedYear, YEAR_RANGE_MESSAGE)
-  .refine((text) => Date.parse(text) % 60_000 === 0, 'must be a whole minute')
   .transform((text) => new Date(text));
+
+export function floorToMinute(instant: Date): Date {
+  return new Date(Math.floor(instant.getTime() / MINUTE_MS) * MINUTE_MS);
+}
+
+export function ceilToMinute(instant: Date): Date {
+  return new Date(Math.ceil(instant.getTime() / MINUTE_MS) * MINUTE_MS);
+}
+
+/** An ISO 8601 instant, parsed to a Date without its seconds. */
+export const instantInputSchema =
+  exactInstantInputSchema.transform(floorToMinute);
 
 export const instantOutputSchema = z.iso.datetime();
 

@@ -21,8 +21,10 @@ export interface BookingTables {
     resourceId: string;
     customerId: string;
     serviceIds: string[];
+    serviceDurationsMin: number[];
     weekday: number;
     startTime: string;
+    startsNextDay: Generated<boolean>;
     agreedPriceKurus: number | null;
     startDate: string;
     endDate: string | null;

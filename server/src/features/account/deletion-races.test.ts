@@ -1,4 +1,4 @@
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
 import { listRows } from '../../../test/booking-factories.ts';
 import {
   createTestBusiness,
@@ -8,28 +8,23 @@ import {
   postManualBooking,
 } from '../../../test/factories.ts';
 import { test } from '../../../test/fixtures.ts';
+import {
+  holdTransaction,
+  waitForBlockedQueries,
+} from '../../../test/lock-races.ts';
+import { sendAsOwner } from '../../../test/panel-factories.ts';
+import { receiveCode, verifyCode } from '../../../test/sign-in.ts';
 import { toInstant, TUESDAY } from '../../../test/time.ts';
 
 const START = toInstant(TUESDAY, '14:00');
 
 /** Sends `request` while `statement` is uncommitted, and commits once the request waits for its lock. */
 async function sendDuring(server, statement, values, request) {
-  const client = await server.pool.connect();
-  await client.query('begin');
-  await client.query(statement, values);
+  const commit = await holdTransaction(server, statement, values);
   const responsePromise = request.then();
-  await vi.waitUntil(() => hasBlockedQuery(server), { timeout: 20_000 });
-  await client.query('commit');
-  client.release();
+  await waitForBlockedQueries(server, 1);
+  await commit();
   return responsePromise;
-}
-
-async function hasBlockedQuery(server) {
-  const { rowCount } = await server.pool.query(`
-    select from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'
-  `);
-  return rowCount > 0;
 }
 
 function sendDuringDeletion(server, user, request) {
@@ -105,5 +100,61 @@ test('a customer record that commits during the deletion is anonymized', async (
 
   expect(await listRows(server, 'customers')).toMatchObject([
     { name: '', phone: null },
+  ]);
+});
+
+test("an invitation that waits for its phone's account deletion stays pending", async ({
+  server,
+}) => {
+  const business = await createTestBusiness(server);
+  const user = await createTestUser(server);
+  const request = sendAsOwner(business, 'post', '/members', {
+    phone: user.phone,
+    permissions: ['agenda'],
+  });
+
+  const response = await sendDuringDeletion(server, user, request);
+
+  expect(response.body).toMatchObject({ isPending: true });
+});
+
+test('a sign-in and the deletion of its account do not deadlock', async ({
+  server,
+}) => {
+  const user = await createTestUser(server);
+  const code = await receiveCode(server, user.phone);
+  const commit = await holdTransaction(
+    server,
+    'lock table sessions in share mode',
+  );
+  const signInPromise = verifyCode(server, code, user.phone).then();
+  await waitForBlockedQueries(server, 1);
+  const deletionPromise = user.api.delete('/me').then();
+  await waitForBlockedQueries(server, 2);
+
+  await commit();
+
+  expect((await deletionPromise).status).toBe(204);
+  expect((await signInPromise).status).toBeLessThan(500);
+});
+
+test('a first booking that commits just before the anonymization is cancelled', async ({
+  server,
+}) => {
+  const business = await createTestBusiness(server);
+  const user = await createTestUser(server);
+  const commit = await holdTransaction(
+    server,
+    'lock table booking_series in share mode',
+  );
+  const deletionPromise = user.api.delete('/me').expect(204).then();
+  await waitForBlockedQueries(server, 1);
+  await postBooking(user, business, START).expect(201);
+
+  await commit();
+  await deletionPromise;
+
+  expect(await listRows(server, 'bookings')).toMatchObject([
+    { status: 'cancelled' },
   ]);
 });

@@ -9,6 +9,17 @@ function selectCustomerIds({ id, phone }: UserIdentity): RawBuilder<unknown> {
   `;
 }
 
+/** Leaves out a record that another business created after `lockRelatedBusinesses`. */
+function selectLockedCustomerIds(
+  user: UserIdentity,
+  lockedBusinessIds: string[],
+): RawBuilder<unknown> {
+  return sql`
+    select id from customers
+    where id in (${selectCustomerIds(user)}) and business_id = any(${lockedBusinessIds}::uuid[])
+  `;
+}
+
 /** Locks, in id order, every business where the user is a customer or a member. */
 export async function lockRelatedBusinesses(
   transaction: Database,
@@ -35,14 +46,21 @@ export async function hasCustomerRecords(
   return rows.length > 0;
 }
 
+interface FutureBookingRow {
+  id: string;
+  businessId: string;
+  seriesId: string | null;
+}
+
 export async function listFutureBookings(
   db: Database,
   user: UserIdentity,
+  lockedBusinessIds: string[],
   now: Date,
-): Promise<{ id: string; businessId: string }[]> {
-  const { rows } = await sql<{ id: string; businessId: string }>`
-    select id, business_id from bookings
-    where customer_id in (${selectCustomerIds(user)})
+): Promise<FutureBookingRow[]> {
+  const { rows } = await sql<FutureBookingRow>`
+    select id, business_id, series_id from bookings
+    where customer_id in (${selectLockedCustomerIds(user, lockedBusinessIds)})
       and status = 'confirmed' and start_at > ${now}
   `.execute(db);
   return rows;
@@ -52,12 +70,13 @@ export async function listFutureBookings(
 export async function anonymizeCustomerRecords(
   db: Database,
   user: UserIdentity,
+  lockedBusinessIds: string[],
   now: Date,
 ): Promise<void> {
   await sql`
     with anonymized_customers as (
       update customers set name = '', phone = null, note = '', user_id = null
-      where id in (${selectCustomerIds(user)})
+      where id in (${selectLockedCustomerIds(user, lockedBusinessIds)})
       returning id, business_id
     ), ended_series as (
       update booking_series set ended_at = ${now}

@@ -48,13 +48,11 @@ test('deletion cancels future bookings, also past the cutoff', async ({
 test('deletion notifies the alerts on the freed slots', async ({ server }) => {
   const { business, user } = await createBookedCustomer(server);
   const waitingUser = await createTestUser(server);
-  await waitingUser.api
-    .post('/alerts')
-    .send({
-      businessId: business.id,
-      serviceIds: [business.services[0].id],
-      start: START,
-    });
+  await waitingUser.api.post('/alerts').send({
+    businessId: business.id,
+    serviceIds: [business.services[0].id],
+    start: START,
+  });
 
   await user.api.delete('/me');
 

@@ -1,6 +1,7 @@
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { ApiError } from '../../http/errors.ts';
+import { lockSignInCode } from '../auth/repository.ts';
 import { findSchedules } from '../availability/schedule-cache.ts';
 import { cancelBookings } from '../bookings/cancel-bookings.ts';
 import { publishEvents } from '../events/publish-events.ts';
@@ -37,6 +38,8 @@ function attemptDeletion(
 ): Promise<void> {
   const now = clock.now();
   return db.transaction().execute(async (transaction) => {
+    // A sign-in also locks this row before the user's.
+    await lockSignInCode(transaction, user.phone);
     await removeFromBusinesses(transaction, user, now);
     await deleteAlerts(transaction, user.id);
     await lockUserForDeletion(transaction, user.id);
@@ -62,24 +65,34 @@ async function removeFromBusinesses(
   now: Date,
 ): Promise<void> {
   const businessIds = await lockRelatedBusinesses(transaction, user);
-  const bookings = await listFutureBookings(transaction, user, now);
+  const bookings = await listFutureBookings(
+    transaction,
+    user,
+    businessIds,
+    now,
+  );
   const schedules = await findSchedules(
     transaction,
     bookings.map(({ businessId }) => businessId),
   );
   for (const schedule of schedules) {
+    const businessBookings = bookings.filter(
+      ({ businessId }) => businessId === schedule.businessId,
+    );
+    const seriesIds = businessBookings.flatMap(
+      ({ seriesId }) => seriesId ?? [],
+    );
     await cancelBookings(transaction, {
       schedule,
-      bookingIds: bookings
-        .filter(({ businessId }) => businessId === schedule.businessId)
-        .map(({ id }) => id),
+      bookingIds: businessBookings.map(({ id }) => id),
+      endedSeriesIds: [...new Set(seriesIds)],
       cancelledBy: user.id,
       isByBusiness: false,
       notifyAlerts: true,
       now,
     });
   }
-  await anonymizeCustomerRecords(transaction, user, now);
+  await anonymizeCustomerRecords(transaction, user, businessIds, now);
   await publishEvents(
     transaction,
     businessIds.map((id) => ({ topic: 'business', id })),

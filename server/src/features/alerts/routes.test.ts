@@ -5,6 +5,7 @@ import {
   createTestBooking,
   createTestManualBooking,
   createTestUsers,
+  insertHoliday,
   listNoticeEvents,
   listNoticeParams,
   listRows,
@@ -205,6 +206,7 @@ describe('a freed slot', () => {
         serviceIds: [pitch.services[0].id],
         resourceId: null,
         isFullyFree: true,
+        hasFreeTime: true,
       },
     ]);
   });
@@ -247,7 +249,7 @@ describe('a freed slot', () => {
     await cancelBooking();
 
     expect(await listNoticeParams(server, user)).toMatchObject([
-      { isFullyFree: false },
+      { isFullyFree: false, hasFreeTime: true },
     ]);
   });
 
@@ -264,6 +266,41 @@ describe('a freed slot', () => {
 
     expect(await listNoticeParams(server, user)).toMatchObject([
       { isFullyFree: false },
+    ]);
+  });
+
+  test('has no free time inside a closure', async ({ server }) => {
+    const { pitch, cancelBooking } = await createBookedPitch(server);
+    const user = await createAlertUser(server, pitch, START);
+    await insertHoliday(server, pitch, TUESDAY, TUESDAY);
+
+    await cancelBooking();
+
+    expect(await listNoticeParams(server, user)).toMatchObject([
+      { hasFreeTime: false },
+    ]);
+  });
+
+  test('has no free time when the freed resource is not qualified', async ({
+    server,
+  }) => {
+    const pitch = await createTestPitch(server, {
+      resourceNames: ['Saha 1', 'Saha 2'],
+    });
+    const [firstResource, secondResource] = pitch.resources;
+    await createTestManualBooking(pitch, START);
+    const booking = await createTestManualBooking(pitch, START, {
+      resourceId: secondResource.id,
+    });
+    await updateRow(server, 'services', pitch.services[0].id, {
+      resourceIds: [firstResource.id],
+    });
+    const user = await createAlertUser(server, pitch, START);
+
+    await patchPanelBooking(pitch, booking, { status: 'cancelled' });
+
+    expect(await listNoticeParams(server, user)).toMatchObject([
+      { hasFreeTime: false },
     ]);
   });
 

@@ -4,7 +4,7 @@ import type { Database } from '../../db/database.ts';
 import { lockUser } from '../../db/user-lock.ts';
 import { ApiError, createNotFoundError } from '../../http/errors.ts';
 import { getOfferedSlot } from '../availability/lookup.ts';
-import { getSchedule } from '../availability/schedule-cache.ts';
+import { resolveSchedule } from '../availability/schedule-cache.ts';
 import { resolveSelection } from '../availability/selection.ts';
 import type { Slot } from '../availability/slots.ts';
 import type { SlotInput } from '../bookings/schemas.ts';
@@ -46,10 +46,10 @@ export function createAlert(
   { businessId, serviceIds, resourceId = null, start }: SlotInput,
 ): Promise<AlertResponse> {
   return db.transaction().execute(async (transaction) => {
-    await lockBusiness(transaction, businessId);
+    const scheduleKey = await lockBusiness(transaction, businessId);
     await lockUser(transaction, userId);
     const now = clock.now();
-    const schedule = await getSchedule(transaction, businessId);
+    const schedule = await resolveSchedule(transaction, scheduleKey);
     const selection = resolveSelection(schedule, serviceIds, resourceId);
     const slot = await getOfferedSlot(
       transaction,

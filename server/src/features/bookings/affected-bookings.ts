@@ -6,7 +6,7 @@ import { getSchedule } from '../availability/schedule-cache.ts';
 import type { BookedRange } from '../availability/schedule.ts';
 import { toBookedRange } from './booking-values.ts';
 import { cancelBookings } from './cancel-bookings.ts';
-import { selectPanelBookings } from './repository.ts';
+import { selectPanelBookings, type PanelBookingRow } from './repository.ts';
 
 const onAffectedSchema = z.enum(['keep', 'cancel']).meta({ id: 'OnAffected' });
 
@@ -25,13 +25,18 @@ export interface FutureBooking extends BookedRange {
   serviceIds: string[];
 }
 
-interface ScheduleChange {
+export interface AffectedOptions {
+  /** Set it when the time of a cancelled booking stays bookable. */
+  notifyAlerts?: boolean;
+  /** Set it for a closure. Otherwise a series ends when all its future occurrences are cancelled. */
+  keepSeries?: boolean;
+}
+
+interface AffectingChange extends AffectedOptions {
   businessId: string;
   /** Called with each confirmed booking that has not started. */
   isAffected: (booking: FutureBooking) => boolean;
   onAffected: OnAffected | undefined;
-  /** Set it when the time of a cancelled booking stays bookable. */
-  notifyAlerts?: boolean;
   userId: string;
   now: Date;
 }
@@ -43,7 +48,7 @@ interface ScheduleChange {
  */
 export async function resolveAffectedBookings(
   transaction: Database,
-  change: ScheduleChange,
+  change: AffectingChange,
 ): Promise<void> {
   const { businessId, isAffected, onAffected, now } = change;
   if (onAffected === 'keep') return;
@@ -80,9 +85,27 @@ export async function resolveAffectedBookings(
   await cancelBookings(transaction, {
     schedule: await getSchedule(transaction, businessId),
     bookingIds: bookings.map(({ id }) => id),
+    endedSeriesIds: change.keepSeries
+      ? []
+      : listFullyAffectedSeriesIds(futureBookings, bookings),
     cancelledBy: change.userId,
     isByBusiness: true,
     notifyAlerts: change.notifyAlerts ?? false,
     now,
   });
+}
+
+function listFullyAffectedSeriesIds(
+  futureBookings: PanelBookingRow[],
+  affectedBookings: PanelBookingRow[],
+): string[] {
+  const affected = new Set(affectedBookings);
+  const seriesIds = new Set(
+    affectedBookings.flatMap(({ seriesId }) => seriesId ?? []),
+  );
+  for (const booking of futureBookings) {
+    if (booking.seriesId && !affected.has(booking))
+      seriesIds.delete(booking.seriesId);
+  }
+  return [...seriesIds];
 }

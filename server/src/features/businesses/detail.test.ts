@@ -149,3 +149,24 @@ test('an unknown business cannot be a favorite', async ({ server }) => {
 
   expect(body.code).toBe('not_found');
 });
+
+test('the detail has the time of creation', async ({ server }) => {
+  const business = await createTestBusiness(server);
+
+  expect((await getDetail(business)).createdAt).toBe(
+    toInstant(MONDAY, '08:00'),
+  );
+});
+
+test.for([
+  ['/resources', { name: 'Can' }],
+  ['/services', { name: 'Fön', durationMin: 15, priceKurus: 10000 }],
+  ['/closures', { startDate: TUESDAY, endDate: TUESDAY }],
+  ['/members', { phone: '+905320000000', permissions: ['agenda'] }],
+])('an item of %s names its business', async ([path, body], { server }) => {
+  const business = await createTestBusiness(server);
+
+  const item = await createAsOwner(business, path, body);
+
+  expect(item.businessId).toBe(business.id);
+});

@@ -37,6 +37,7 @@ export async function getBusiness(
     lng: row.lng,
     slotStepMin: row.slotStepMin,
     cancelCutoffMin: row.cancelCutoffMin,
+    createdAt: row.createdAt.toISOString(),
     businessDate: getBusinessDate(schedule, nowMs),
     isListed: row.isListed,
     openState: getOpenState(schedule, closures, nowMs),

@@ -15,7 +15,7 @@ import {
   MAX_RESOURCE_COUNT,
   MAX_SERVICE_COUNT,
 } from '../catalog/schemas.ts';
-import { weeklyHoursSchema } from '../hours/schemas.ts';
+import { weeklyHoursInputSchema } from '../hours/schemas.ts';
 import { businessTypeSchema, resourceKindSchema } from './business-type.ts';
 import { latitudeSchema, longitudeSchema } from './location.ts';
 
@@ -40,7 +40,7 @@ export const updateBusinessSchema = settingsSchema.partial();
 
 export const createBusinessSchema = settingsSchema.extend({
   type: businessTypeSchema,
-  weeklyHours: weeklyHoursSchema.optional(),
+  weeklyHours: weeklyHoursInputSchema.optional(),
   resources: z
     .array(createResourceSchema.pick({ name: true }))
     .max(MAX_RESOURCE_COUNT)
@@ -100,6 +100,7 @@ export const businessSchema = businessSummarySchema
     lng: z.number(),
     slotStepMin: slotStepSchema,
     cancelCutoffMin: z.int(),
+    createdAt: instantOutputSchema,
     businessDate: dateSchema.describe('The current business date.'),
     isListed: z.boolean().describe('True once it appears in Discover.'),
     openState: openStateSchema,

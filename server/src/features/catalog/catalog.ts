@@ -80,6 +80,7 @@ export function toResourceResponse(
   const { active, weeklyHours, breaks } = getCurrentVersion(resource);
   return {
     id: resource.id,
+    businessId: schedule.businessId,
     name: resource.name,
     kind: resource.kind,
     active,
@@ -91,9 +92,13 @@ export function toResourceResponse(
   };
 }
 
-export function toServiceResponse(service: ScheduleService): ServiceResponse {
+export function toServiceResponse(
+  { businessId }: Schedule,
+  service: ScheduleService,
+): ServiceResponse {
   return {
     id: service.id,
+    businessId,
     name: service.name,
     durationMin: service.durationMin,
     priceKurus: service.priceKurus,
@@ -117,6 +122,8 @@ export function toCatalogResponse(
     resources: listResources(schedule).map(({ id }) =>
       toResourceResponse(schedule, id),
     ),
-    services: schedule.services.map(toServiceResponse),
+    services: schedule.services.map((service) =>
+      toServiceResponse(schedule, service),
+    ),
   };
 }

@@ -70,7 +70,7 @@ export function deletePriceRule(
 
 function getPriceRule(schedule: Schedule, id: string): PriceRuleResponse {
   const rules = schedule.services.flatMap(
-    (service) => toServiceResponse(service).priceRules,
+    (service) => toServiceResponse(schedule, service).priceRules,
   );
   return getItemById(rules, 'priceRuleId', id);
 }

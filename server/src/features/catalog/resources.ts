@@ -15,6 +15,7 @@ import {
   getCurrentVersion,
   reviseResource,
 } from '../hours/versions.ts';
+import { stopSeriesUsing } from '../series/repository.ts';
 import {
   assertKnownIds,
   getResource,
@@ -94,6 +95,12 @@ export function deleteResource(
   return changeSchedule(context, request, async (change) => {
     const resource = getResource(change.schedule, request.resourceId);
     await setActive(change, resource, false);
+    await stopSeriesUsing(
+      change.transaction,
+      request.businessId,
+      resource.id,
+      change.now,
+    );
     await assignServices(change, resource.id, []);
     await updateCatalogRow(change.transaction, 'resources', resource.id, {
       archivedAt: change.now,

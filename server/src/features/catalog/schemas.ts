@@ -76,6 +76,7 @@ export const priceRuleSchema = createPriceRuleSchema
 export const resourceSchema = resourceHoursSchema
   .extend({
     id: idSchema,
+    businessId: idSchema,
     name: z.string(),
     kind: resourceKindSchema,
     active: z.boolean(),
@@ -86,6 +87,7 @@ export const resourceSchema = resourceHoursSchema
 export const serviceSchema = z
   .object({
     id: idSchema,
+    businessId: idSchema,
     name: z.string(),
     durationMin: z.int(),
     priceKurus: z.int(),

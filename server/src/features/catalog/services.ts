@@ -4,6 +4,7 @@ import {
   changeSchedule,
   type ChangeRequest,
 } from '../hours/schedule-change.ts';
+import { stopSeriesUsing } from '../series/repository.ts';
 import {
   assertKnownIds,
   getService,
@@ -35,7 +36,12 @@ export function createService(
       resourceIds,
       businessId: schedule.businessId,
     });
-    return toServiceResponse({ ...input, id, resourceIds, priceRules: [] });
+    return toServiceResponse(schedule, {
+      ...input,
+      id,
+      resourceIds,
+      priceRules: [],
+    });
   });
 }
 
@@ -49,7 +55,7 @@ export function updateService(
     const service = { ...getService(schedule, request.serviceId), ...changes };
     assertKnownIds(listResources(schedule), 'resourceIds', service.resourceIds);
     await updateCatalogRow(transaction, 'services', service.id, changes);
-    return toServiceResponse(service);
+    return toServiceResponse(schedule, service);
   });
 }
 
@@ -67,5 +73,11 @@ export function deleteService(
     await change.resolveBookings(({ serviceIds }) => serviceIds.includes(id), {
       notifyAlerts: true,
     });
+    await stopSeriesUsing(
+      change.transaction,
+      request.businessId,
+      id,
+      change.now,
+    );
   });
 }

@@ -191,3 +191,50 @@ test('deleting a holiday that is under way reopens today and keeps its past days
   expect((await getDaySlots(business, TUESDAY)).isClosed).toBe(true);
   expect((await getDaySlots(business, WEDNESDAY)).isClosed).toBe(false);
 });
+
+/** Deletes, on Tuesday at noon, a pitch's closure from Monday 10:00 to Wednesday 10:00. */
+async function deleteRunningClosure(server) {
+  const pitch = await createTestPitch(server);
+  const { id } = await createAsOwner(pitch, '/closures', {
+    start: toInstant(MONDAY, '10:00'),
+    end: toInstant(WEDNESDAY, '10:00'),
+  });
+  server.clock.setTime(TUESDAY, '12:00');
+  await sendAsOwner(pitch, 'delete', `/closures/${id}`).expect(204);
+  return pitch;
+}
+
+test("a deleted closure still covers yesterday's hours after midnight", async ({
+  server,
+}) => {
+  const pitch = await deleteRunningClosure(server);
+
+  const report = await getAsOwner(pitch, '/reports', {
+    from: MONDAY,
+    to: MONDAY,
+  });
+
+  expect(report.occupancyPercent).toBeNull();
+});
+
+test('the past part of a deleted closure is not listed', async ({ server }) => {
+  const pitch = await deleteRunningClosure(server);
+
+  expect((await getAsOwner(pitch, '/closures')).items).toEqual([]);
+});
+
+test("a closure's bounds are rounded outward to whole minutes", async ({
+  server,
+}) => {
+  const business = await createTestBusiness(server);
+
+  const closure = await createAsOwner(business, '/closures', {
+    start: '2027-01-12T09:00:30Z',
+    end: '2027-01-12T20:59:59Z',
+  });
+
+  expect(closure).toMatchObject({
+    start: '2027-01-12T09:00:00.000Z',
+    end: '2027-01-12T21:00:00.000Z',
+  });
+});

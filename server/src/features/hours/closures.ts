@@ -1,16 +1,18 @@
 import type { AppContext } from '../../context.ts';
 import { createValidationError } from '../../http/errors.ts';
+import { ceilToMinute, floorToMinute } from '../../http/schemas.ts';
 import {
   addDays,
   getDayStartMs,
   getUtcOffsetMin,
 } from '../../utils/local-time.ts';
+import { toIsoRange, toTimeRange } from '../../utils/time-range.ts';
 import {
-  rangesOverlap,
-  toIsoRange,
-  toTimeRange,
-} from '../../utils/time-range.ts';
-import { getBusinessDate } from '../availability/opening-hours.ts';
+  filterResourceClosures,
+  getBusinessDate,
+  getClosedRanges,
+  getOpeningRange,
+} from '../availability/opening-hours.ts';
 import { getSchedule } from '../availability/schedule-cache.ts';
 import type { Schedule } from '../availability/schedule.ts';
 import type { FutureBooking } from '../bookings/affected-bookings.ts';
@@ -20,6 +22,7 @@ import {
   deleteClosureRow,
   insertClosure,
   listClosureRows,
+  toClosureRange,
   type ClosureRow,
 } from './repository.ts';
 import { changeSchedule, type ChangeRequest } from './schedule-change.ts';
@@ -38,8 +41,12 @@ export async function listClosures(
   businessId: string,
 ): Promise<ClosureResponse[]> {
   const schedule = await getSchedule(db, businessId);
-  const dayStart = getBusinessDayStart(schedule, clock.now());
-  const rows = await listClosureRows(db, businessId, dayStart);
+  const today = getBusinessDate(schedule, clock.now().getTime());
+  const rows = await listClosureRows(
+    db,
+    businessId,
+    getBusinessDayStart(schedule, today),
+  );
   return rows.map((row) => toClosureResponse(schedule, row));
 }
 
@@ -66,7 +73,9 @@ export async function createClosure(
         : null,
       reason: input.reason ?? '',
     });
-    await change.resolveBookings((booking) => coversBooking(row, booking));
+    await change.resolveBookings((booking) => coversBooking(row, booking), {
+      keepSeries: true,
+    });
     return toClosureResponse(schedule, row);
   });
 }
@@ -80,13 +89,16 @@ export function deleteClosure(
   return changeSchedule(context, request, async (change) => {
     const { transaction, schedule, now } = change;
     const row = await deleteClosureRow(transaction, businessId, closureId);
-    const dayStart = getBusinessDayStart(schedule, now);
+    const today = getBusinessDate(schedule, now.getTime());
+    // A holiday's instants are calendar midnights, whatever the hours.
+    const dayStart = row.endDate
+      ? new Date(getDayStartMs(today))
+      : getBusinessDayStart(schedule, today);
     if (row.startAt < dayStart && dayStart < row.endAt) {
-      const yesterday = addDays(getBusinessDate(schedule, now.getTime()), -1);
       await insertClosure(transaction, {
         ...row,
         endAt: dayStart,
-        endDate: row.endDate && yesterday,
+        endDate: row.endDate && addDays(today, -1),
       });
     }
   });
@@ -96,7 +108,12 @@ function toClosurePeriod(input: CreateClosureInput): ClosurePeriod {
   const { start, end, startDate, endDate } = input;
   if (start && end && !startDate && !endDate) {
     if (end <= start) throw createValidationError('end', 'must be after start');
-    return { startAt: start, endAt: end, startDate: null, endDate: null };
+    return {
+      startAt: floorToMinute(start),
+      endAt: ceilToMinute(end),
+      startDate: null,
+      endDate: null,
+    };
   }
   if (startDate && endDate && !start && !end) {
     if (endDate < startDate) {
@@ -115,16 +132,17 @@ function toClosurePeriod(input: CreateClosureInput): ClosurePeriod {
   );
 }
 
-function coversBooking(closure: ClosureRow, booking: FutureBooking): boolean {
-  const { resourceId, startDate, endDate } = closure;
-  if (resourceId && resourceId !== booking.resourceId) return false;
-  return startDate && endDate
-    ? startDate <= booking.businessDate && booking.businessDate <= endDate
-    : rangesOverlap(toTimeRange(closure), booking);
+function coversBooking(row: ClosureRow, booking: FutureBooking): boolean {
+  return filterResourceClosures([toClosureRange(row)], booking.resourceId).some(
+    (closure) =>
+      getClosedRanges(closure, booking.businessDate, booking).length > 0,
+  );
 }
 
-function getBusinessDayStart(schedule: Schedule, now: Date): Date {
-  return new Date(getDayStartMs(getBusinessDate(schedule, now.getTime())));
+/** Midnight, or the end of the previous date's opening if that is later. */
+function getBusinessDayStart(schedule: Schedule, date: string): Date {
+  const previousOpening = getOpeningRange(schedule, addDays(date, -1));
+  return new Date(Math.max(getDayStartMs(date), previousOpening?.end ?? 0));
 }
 
 function toClosureResponse(
@@ -134,6 +152,7 @@ function toClosureResponse(
   const resource = schedule.resources.find(({ id }) => id === row.resourceId);
   return {
     id: row.id,
+    businessId: row.businessId,
     resourceId: row.resourceId,
     resourceName: resource?.name ?? null,
     ...toIsoRange(toTimeRange(row)),

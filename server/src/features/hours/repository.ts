@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Database, Tables } from '../../db/database.ts';
 import { createNotFoundError } from '../../http/errors.ts';
 import { toTimeRange } from '../../utils/time-range.ts';
@@ -29,7 +29,11 @@ export async function listClosureRanges(
   endsAfter: Date,
 ): Promise<ClosureRange[]> {
   const rows = await listClosureRows(db, businessId, endsAfter);
-  return rows.map((row) => ({ ...row, ...toTimeRange(row) }));
+  return rows.map(toClosureRange);
+}
+
+export function toClosureRange(row: ClosureRow): ClosureRange {
+  return { ...row, ...toTimeRange(row) };
 }
 
 export function insertClosure(
@@ -55,4 +59,34 @@ export function deleteClosureRow(
     .where('id', '=', closureId)
     .returningAll()
     .executeTakeFirstOrThrow(() => createNotFoundError('closureId', closureId));
+}
+
+export interface BookingDate {
+  id: string;
+  businessDate: string;
+}
+
+export function listBookingDates(
+  db: Database,
+  businessId: string,
+  startsFrom: Date,
+): Promise<(BookingDate & { startAt: Date })[]> {
+  return db
+    .selectFrom('bookings')
+    .select(['id', 'businessDate', 'startAt'])
+    .where('businessId', '=', businessId)
+    .where('startAt', '>=', startsFrom)
+    .execute();
+}
+
+export async function updateBookingDates(
+  transaction: Database,
+  bookingDates: BookingDate[],
+): Promise<void> {
+  if (bookingDates.length === 0) return;
+  await sql`
+    update bookings set business_date = revised."businessDate"
+    from json_to_recordset(${JSON.stringify(bookingDates)}) as revised(id uuid, "businessDate" date)
+    where bookings.id = revised.id
+  `.execute(transaction);
 }

@@ -5,11 +5,12 @@ import { affectedBookingsQuerySchema } from '../bookings/affected-bookings.ts';
 import { resourceParamsSchema, resourceSchema } from '../catalog/schemas.ts';
 import { createClosure, deleteClosure, listClosures } from './closures.ts';
 import {
+  businessHoursInputSchema,
   businessHoursSchema,
   closureParamsSchema,
   closureSchema,
   createClosureSchema,
-  resourceHoursSchema,
+  resourceHoursInputSchema,
 } from './schemas.ts';
 import { setBusinessHours, setResourceHours } from './weekly-hours.ts';
 
@@ -23,7 +24,7 @@ export const hoursRoutes: Route[] = [
       access: ['hours'],
       params: businessParamsSchema,
       query: affectedBookingsQuerySchema,
-      body: businessHoursSchema,
+      body: businessHoursInputSchema,
       response: businessHoursSchema,
       errorCodes: ['bookings_affected'],
     },
@@ -42,7 +43,7 @@ export const hoursRoutes: Route[] = [
       access: ['hours'],
       params: resourceParamsSchema,
       query: affectedBookingsQuerySchema,
-      body: resourceHoursSchema,
+      body: resourceHoursInputSchema,
       response: resourceSchema,
       errorCodes: ['bookings_affected'],
     },

@@ -1,10 +1,11 @@
 import type { AppContext } from '../../context.ts';
 import { withBusinessLock } from '../../db/business-lock.ts';
 import type { Database } from '../../db/database.ts';
-import { getSchedule } from '../availability/schedule-cache.ts';
+import { resolveSchedule } from '../availability/schedule-cache.ts';
 import type { Schedule } from '../availability/schedule.ts';
 import {
   resolveAffectedBookings,
+  type AffectedOptions,
   type FutureBooking,
   type OnAffected,
 } from '../bookings/affected-bookings.ts';
@@ -23,7 +24,7 @@ export interface ScheduleChange {
   /** Keeps or cancels the matching future bookings as the request asks, or refuses the change with their list. */
   resolveBookings(
     isAffected: (booking: FutureBooking) => boolean,
-    options?: { notifyAlerts: boolean },
+    options?: AffectedOptions,
   ): Promise<void>;
 }
 
@@ -33,11 +34,11 @@ export function changeSchedule<Result>(
   { businessId, userId, onAffected }: ChangeRequest,
   write: (change: ScheduleChange) => Promise<Result>,
 ): Promise<Result> {
-  return withBusinessLock(db, businessId, async (transaction) => {
+  return withBusinessLock(db, businessId, async (transaction, scheduleKey) => {
     const now = clock.now();
     return write({
       transaction,
-      schedule: await getSchedule(transaction, businessId),
+      schedule: await resolveSchedule(transaction, scheduleKey),
       now,
       resolveBookings: (isAffected, options) =>
         resolveAffectedBookings(transaction, {

@@ -3,9 +3,9 @@ import {
   businessParamsSchema,
   createTextSchema,
   dateSchema,
+  exactInstantInputSchema,
   hasUniqueItems,
   idSchema,
-  instantInputSchema,
   instantOutputSchema,
   timeOfDaySchema,
   weekdaySchema,
@@ -16,6 +16,28 @@ import { dayHoursSchema } from '../availability/schemas.ts';
 
 const MAX_BREAK_COUNT = 14;
 
+const dayHoursInputSchema = z
+  .object({
+    day: weekdaySchema,
+    open: timeOfDaySchema.nullish(),
+    close: timeOfDaySchema.nullish(),
+  })
+  .refine(({ open, close }) => open || !close, {
+    path: ['open'],
+    error: 'is required with close',
+  })
+  .refine(({ open, close }) => close || !open, {
+    path: ['close'],
+    error: 'is required with open',
+  })
+  .meta({ id: 'DayHoursInput' });
+
+type DayHoursInput = z.infer<typeof dayHoursInputSchema>;
+
+function isOpenDay(hours: DayHoursInput): hours is DayHours {
+  return Boolean(hours.open && hours.close);
+}
+
 function runsIntoNextOpening(hours: DayHours, week: DayHours[]): boolean {
   const next = week.find(({ day }) => day === (hours.day + 1) % 7);
   const closeMin =
@@ -23,30 +45,38 @@ function runsIntoNextOpening(hours: DayHours, week: DayHours[]): boolean {
   return !!next && closeMin > DAY_MIN + parseTimeOfDay(next.open);
 }
 
-export const weeklyHoursSchema = z
-  .array(dayHoursSchema)
+/** Parsed to the open days, in order. */
+export const weeklyHoursInputSchema = z
+  .array(dayHoursInputSchema)
   .max(7)
   .refine(
     (week) => hasUniqueItems(week.map(({ day }) => day)),
     'must not repeat a day',
   )
   .superRefine((week, context) => {
-    for (const [index, hours] of week.entries()) {
-      if (!runsIntoNextOpening(hours, week)) continue;
+    const openDays = week.filter(isOpenDay);
+    for (const hours of openDays) {
+      if (!runsIntoNextOpening(hours, openDays)) continue;
       context.addIssue({
         code: 'custom',
-        path: [index, 'close'],
+        path: [week.indexOf(hours), 'close'],
         message: "must not be after the next day's open",
       });
     }
   })
-  .overwrite((week) => week.toSorted((left, right) => left.day - right.day))
   .describe(
-    'An absent day is closed. A close at or before open is on the next day.',
+    'A day that is absent, or has no open and close, is closed. A close at or before open is on the next day.',
+  )
+  .transform((week) =>
+    week.filter(isOpenDay).toSorted((left, right) => left.day - right.day),
   );
 
+export const businessHoursInputSchema = z.object({
+  weeklyHours: weeklyHoursInputSchema,
+});
+
 export const businessHoursSchema = z
-  .object({ weeklyHours: weeklyHoursSchema })
+  .object({ weeklyHours: z.array(dayHoursSchema) })
   .meta({ id: 'BusinessHours' });
 
 export const weekdaysSchema = z
@@ -69,9 +99,15 @@ const recurringBreakSchema = z
 
 export const resourceHoursSchema = z.object({
   weeklyHours: z
-    .union([weeklyHoursSchema, z.null()])
+    .union([z.array(dayHoursSchema), z.null()])
     .describe("Null follows the business's hours."),
   breaks: z.array(recurringBreakSchema).max(MAX_BREAK_COUNT),
+});
+
+export const resourceHoursInputSchema = resourceHoursSchema.extend({
+  weeklyHours: z
+    .union([weeklyHoursInputSchema, z.null()])
+    .describe("Null follows the business's hours."),
 });
 
 export type ResourceHours = z.infer<typeof resourceHoursSchema>;
@@ -86,8 +122,8 @@ export const createClosureSchema = z
       .nullish()
       .describe('Absent closes the whole business.'),
     reason: createTextSchema({ min: 0, max: 100 }).optional(),
-    start: instantInputSchema.optional(),
-    end: instantInputSchema.optional(),
+    start: exactInstantInputSchema.optional(),
+    end: exactInstantInputSchema.optional(),
     startDate: dateSchema.optional(),
     endDate: dateSchema.optional(),
   })
@@ -100,6 +136,7 @@ export type CreateClosureInput = z.infer<typeof createClosureSchema>;
 export const closureSchema = z
   .object({
     id: idSchema,
+    businessId: idSchema,
     resourceId: idSchema.nullable(),
     resourceName: z.string().nullable(),
     start: instantOutputSchema,

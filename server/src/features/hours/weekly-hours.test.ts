@@ -7,11 +7,13 @@ import {
 import { test } from '../../../test/fixtures.ts';
 import {
   createTestBooking,
+  getAsOwner,
   getBookingStatus,
   getDaySlots,
   sendAsOwner,
 } from '../../../test/panel-factories.ts';
 import {
+  FRIDAY,
   MONDAY,
   SATURDAY,
   toInstant,
@@ -195,4 +197,44 @@ test('a break that ends when it starts is refused', async ({ server }) => {
   }).expect(400);
 
   expect(Object.keys(body.fieldErrors)).toEqual(['breaks.0.endTime']);
+});
+
+test.for([
+  [['10:00', '02:00'], ['00:00', '00:00'], SATURDAY],
+  [['10:00', '00:00'], ['10:00', '02:00'], FRIDAY],
+])(
+  'when hours %j become %j, Saturday 01:00 moves to the business date %s',
+  async ([hours, revisedHours, expectedDate], { server }) => {
+    const pitch = await createTestPitch(server, {
+      weeklyHours: createWeeklyHours(...hours),
+    });
+    const { id } = await createTestBooking(pitch, toInstant(SATURDAY, '01:00'));
+
+    await putHours(pitch, createWeeklyHours(...revisedHours)).expect(200);
+
+    expect((await getAsOwner(pitch, `/bookings/${id}`)).businessDate).toBe(
+      expectedDate,
+    );
+  },
+);
+
+test('a day without open and close is closed', async ({ server }) => {
+  const business = await createTestBusiness(server);
+  const monday = { day: 1, open: '09:00', close: '19:00' };
+
+  const { body } = await putHours(business, [
+    { day: 0 },
+    monday,
+    { day: 2, open: null, close: null },
+  ]);
+
+  expect(body.weeklyHours).toEqual([monday]);
+});
+
+test('a day with open needs close', async ({ server }) => {
+  const business = await createTestBusiness(server);
+
+  const { body } = await putHours(business, [{ day: 1, open: '09:00' }]);
+
+  expect(Object.keys(body.fieldErrors)).toEqual(['weeklyHours.0.close']);
 });

@@ -1,5 +1,10 @@
 import type { AppContext } from '../../context.ts';
-import { addDays, getLocalDate } from '../../utils/local-time.ts';
+import type { Database } from '../../db/database.ts';
+import {
+  addDays,
+  getDayStartMs,
+  getLocalDate,
+} from '../../utils/local-time.ts';
 import {
   clipRanges,
   subtractRanges,
@@ -21,6 +26,7 @@ import {
   toResourceResponse,
 } from '../catalog/catalog.ts';
 import type { ResourceResponse } from '../catalog/schemas.ts';
+import { listBookingDates, updateBookingDates } from './repository.ts';
 import {
   changeSchedule,
   type ChangeRequest,
@@ -50,8 +56,33 @@ export function setBusinessHours(
       effectiveDate,
       weeklyHours,
     );
-    await resolveBookingsOutsideHours(change);
+    const revisedSchedule = await getSchedule(transaction, schedule.businessId);
+    await reviseBusinessDates(transaction, revisedSchedule, effectiveDate);
+    await resolveBookingsOutsideHours(change, revisedSchedule);
   });
+}
+
+/** New hours can move a booking after midnight from one date's opening to another's. */
+async function reviseBusinessDates(
+  transaction: Database,
+  revisedSchedule: Schedule,
+  effectiveDate: string,
+): Promise<void> {
+  const bookings = await listBookingDates(
+    transaction,
+    revisedSchedule.businessId,
+    new Date(getDayStartMs(effectiveDate)),
+  );
+  const revisedDates = bookings.flatMap((booking) => {
+    const businessDate = getBusinessDate(
+      revisedSchedule,
+      booking.startAt.getTime(),
+    );
+    return businessDate === booking.businessDate
+      ? []
+      : { id: booking.id, businessDate };
+  });
+  await updateBookingDates(transaction, revisedDates);
 }
 
 export function setResourceHours(
@@ -62,30 +93,30 @@ export function setResourceHours(
   return changeSchedule(context, request, async (change) => {
     const resource = getResource(change.schedule, request.resourceId);
     await reviseResource(change, resource, hours);
-    const revisedSchedule = await resolveBookingsOutsideHours(change);
+    const revisedSchedule = await getSchedule(
+      change.transaction,
+      request.businessId,
+    );
+    await resolveBookingsOutsideHours(change, revisedSchedule);
     return toResourceResponse(revisedSchedule, resource.id);
   });
 }
 
 /**
  * A booking is affected when the change removes working time from under it,
- * so one that was already outside hours is not listed again. Returns the
- * schedule after the change.
+ * so one that was already outside hours is not listed again.
  */
-async function resolveBookingsOutsideHours({
-  transaction,
-  schedule,
-  resolveBookings,
-}: ScheduleChange): Promise<Schedule> {
-  const revisedSchedule = await getSchedule(transaction, schedule.businessId);
-  await resolveBookings((booking) => {
+function resolveBookingsOutsideHours(
+  { schedule, resolveBookings }: ScheduleChange,
+  revisedSchedule: Schedule,
+): Promise<void> {
+  return resolveBookings((booking) => {
     const removedRanges = subtractRanges(
       listWorkedParts(schedule, booking),
       listWorkedParts(revisedSchedule, booking),
     );
     return removedRanges.length > 0;
   });
-  return revisedSchedule;
 }
 
 /** The parts of the booking that lie within its resource's hours. */

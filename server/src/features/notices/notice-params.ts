@@ -21,14 +21,26 @@ export type NoticeParams =
   | ({ event: 'series_ended' } & SlotParams)
   | ({ event: 'customer_booked' } & StaffParams)
   | ({ event: 'customer_moved'; previousStart: string } & StaffParams)
-  | ({ event: 'customer_cancelled' } & StaffParams)
+  | ({ event: 'customer_cancelled'; isSeriesEnded?: boolean } & StaffParams)
   | ({
       event: 'slot_freed';
       serviceIds: string[];
       resourceId: string | null;
       isFullyFree: boolean;
+      /** False when no minute of the slot can be had on a qualified resource. */
+      hasFreeTime: boolean;
     } & SlotParams)
   | { event: 'broadcast'; businessName: string; title: string; body: string };
+
+export const NOTICE_KINDS = [
+  'confirm',
+  'reminder',
+  'freed',
+  'cancel',
+  'broadcast',
+] as const;
+
+export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
 export const NOTICE_KIND_BY_EVENT = {
   booking_confirmed: 'confirm',
@@ -43,6 +55,4 @@ export const NOTICE_KIND_BY_EVENT = {
   booking_reminder: 'reminder',
   slot_freed: 'freed',
   broadcast: 'broadcast',
-} as const satisfies Record<NoticeParams['event'], string>;
-
-export type NoticeKind = (typeof NOTICE_KIND_BY_EVENT)[NoticeParams['event']];
+} as const satisfies Record<NoticeParams['event'], NoticeKind>;

@@ -5,6 +5,7 @@ import {
   idSchema,
   instantOutputSchema,
 } from '../../http/schemas.ts';
+import { NOTICE_KINDS } from './notice-params.ts';
 
 const noticeTargetSchema = z
   .union([
@@ -42,9 +43,7 @@ const noticeTargetSchema = z
 export const noticeSchema = z
   .object({
     id: idSchema,
-    kind: z
-      .enum(['confirm', 'reminder', 'freed', 'cancel', 'broadcast'])
-      .meta({ id: 'NoticeKind' }),
+    kind: z.enum(NOTICE_KINDS).meta({ id: 'NoticeKind' }),
     title: z.string(),
     body: z.string(),
     businessId: idSchema,

@@ -2,26 +2,34 @@ import type { AppContext } from '../../context.ts';
 import { withBusinessLock } from '../../db/business-lock.ts';
 import type { Database } from '../../db/database.ts';
 import { ApiError, createValidationError } from '../../http/errors.ts';
+import { addDays, getLocalDate, getWeekday } from '../../utils/local-time.ts';
 import { toIsoRange } from '../../utils/time-range.ts';
 import {
   assertWithinHorizon,
   getHorizonDate,
 } from '../availability/horizon.ts';
-import { getBusinessDate } from '../availability/opening-hours.ts';
+import {
+  getBusinessDate,
+  getBusinessInstantMs,
+} from '../availability/opening-hours.ts';
 import { getSchedule } from '../availability/schedule-cache.ts';
 import type { Schedule } from '../availability/schedule.ts';
-import { resolveSelection } from '../availability/selection.ts';
+import { resolveSelection, type Selection } from '../availability/selection.ts';
 import { resolveCustomer } from '../bookings/booking-customers.ts';
+import { draftCustomerNotices } from '../bookings/booking-notices.ts';
 import { insertBookings } from '../bookings/write-bookings.ts';
+import { assertBelowLimit } from '../businesses/item-limit.ts';
+import { createNotices } from '../notices/create-notices.ts';
 import { listOccurrences, type Occurrence } from './occurrences.ts';
-import { insertSeries, listActiveSeries } from './repository.ts';
+import { countActiveSeries, insertSeries } from './repository.ts';
 import type { SeriesInput, SeriesPattern, SeriesPreview } from './schemas.ts';
-import { createSeriesNotice } from './series-notice.ts';
 
 const MAX_ACTIVE_SERIES_COUNT = 500;
 
 interface SeriesPlan {
   schedule: Schedule;
+  selection: Selection;
+  startsNextDay: boolean;
   startDate: string;
   horizonDate: string;
   occurrences: Occurrence[];
@@ -54,7 +62,11 @@ export function createSeries(
     const now = clock.now();
     const plan = await planSeries(transaction, businessId, input, now);
     const customer = await resolveCustomer(transaction, businessId, input, now);
-    await assertBelowSeriesLimit(transaction, businessId, now);
+    assertBelowLimit(
+      'Active series',
+      await countActiveSeries(transaction, businessId, now),
+      MAX_ACTIVE_SERIES_COUNT,
+    );
     const occurrences = getFreeOccurrences(plan, input);
 
     const { id: seriesId } = await insertSeries(transaction, {
@@ -62,8 +74,12 @@ export function createSeries(
       customerId: customer.id,
       resourceId: input.resourceId,
       serviceIds: input.serviceIds,
+      serviceDurationsMin: plan.selection.services.map(
+        ({ durationMin }) => durationMin,
+      ),
       weekday: input.weekday,
       startTime: input.startTime,
+      startsNextDay: plan.startsNextDay,
       agreedPriceKurus: input.agreedPriceKurus,
       startDate: plan.startDate,
       endDate: input.endDate,
@@ -76,12 +92,18 @@ export function createSeries(
       { businessId, customer, seriesId, source: 'manual', createdBy, now },
       occurrences,
     );
-    await createSeriesNotice(transaction, {
-      schedule: plan.schedule,
-      event: 'series_confirmed',
-      bookings,
-      now,
-    });
+    // One notice for the whole series, which names its first occurrence.
+    const drafts = bookings
+      .slice(0, 1)
+      .flatMap((booking) =>
+        draftCustomerNotices(
+          plan.schedule,
+          booking,
+          { event: 'series_confirmed' },
+          now,
+        ),
+      );
+    await createNotices(transaction, drafts, now);
     return seriesId;
   });
 }
@@ -103,10 +125,11 @@ async function planSeries(
       : currentDate;
   assertWithinHorizon(startDate, horizonDate);
 
+  const startsNextDay = isAfterMidnight(schedule, pattern, startDate);
   const occurrences = await listOccurrences(db, {
     schedule,
     selection,
-    pattern,
+    pattern: { ...pattern, startsNextDay },
     from: startDate,
     horizonDate,
     now,
@@ -117,7 +140,33 @@ async function planSeries(
       `must leave a future occurrence between ${startDate} and ${horizonDate}`,
     );
   }
-  return { schedule, startDate, horizonDate, occurrences };
+  return {
+    schedule,
+    selection,
+    startsNextDay,
+    startDate,
+    horizonDate,
+    occurrences: occurrences.map((occurrence) =>
+      requireWeekday(occurrence, pattern.weekday),
+    ),
+  };
+}
+
+/** Whether `startTime` is in the part of the weekday's opening that follows midnight. */
+function isAfterMidnight(
+  schedule: Schedule,
+  { weekday, startTime }: SeriesPattern,
+  startDate: string,
+): boolean {
+  const date = addDays(startDate, (weekday - getWeekday(startDate) + 7) % 7);
+  return getLocalDate(getBusinessInstantMs(schedule, date, startTime)) !== date;
+}
+
+/** A start that only the previous day's opening covers is outside the hours of `weekday`. */
+function requireWeekday(occurrence: Occurrence, weekday: number): Occurrence {
+  return getWeekday(occurrence.businessDate) === weekday
+    ? occurrence
+    : { ...occurrence, conflict: 'outside_hours' };
 }
 
 /** Throws `series_conflict` unless conflicts may be skipped and a week is free. */
@@ -137,18 +186,4 @@ function getFreeOccurrences(
     );
   }
   return freeOccurrences;
-}
-
-async function assertBelowSeriesLimit(
-  transaction: Database,
-  businessId: string,
-  now: Date,
-): Promise<void> {
-  const activeSeries = await listActiveSeries(transaction, businessId, now);
-  if (activeSeries.length >= MAX_ACTIVE_SERIES_COUNT) {
-    throw new ApiError(
-      'item_limit_reached',
-      `A business can have ${MAX_ACTIVE_SERIES_COUNT} active series`,
-    );
-  }
 }

@@ -3,11 +3,13 @@ import { withBusinessLock } from '../../db/business-lock.ts';
 import type { Database } from '../../db/database.ts';
 import { addDays } from '../../utils/local-time.ts';
 import { getSeriesHorizonDate } from '../availability/horizon.ts';
+import { sumDurationMin } from '../availability/pricing.ts';
 import { getSchedule } from '../availability/schedule-cache.ts';
 import type { Schedule } from '../availability/schedule.ts';
-import { findSelection } from '../availability/selection.ts';
+import type { Selection } from '../availability/selection.ts';
 import { getBookingCustomer } from '../bookings/booking-customers.ts';
 import { insertBookings } from '../bookings/write-bookings.ts';
+import { listResources } from '../catalog/catalog.ts';
 import { listOccurrences } from './occurrences.ts';
 import {
   listDueBusinessIds,
@@ -63,11 +65,7 @@ async function insertDueOccurrences(
   now: Date,
 ): Promise<void> {
   const { id: seriesId, businessId, customerId, createdBy } = series;
-  const selection = findSelection(
-    schedule,
-    series.serviceIds,
-    series.resourceId,
-  );
+  const selection = findSeriesSelection(schedule, series);
   if (!selection) return;
 
   const occurrences = await listOccurrences(transaction, {
@@ -89,4 +87,27 @@ async function insertDueOccurrences(
     { businessId, customer, seriesId, source: 'manual', createdBy, now },
     occurrences.filter(({ conflict }) => !conflict),
   );
+}
+
+/**
+ * The series's own resource and durations at today's names and prices, whoever
+ * performs the services now. Undefined once one of them is archived.
+ */
+function findSeriesSelection(
+  schedule: Schedule,
+  { resourceId, serviceIds, serviceDurationsMin }: SeriesRow,
+): Selection | undefined {
+  const resource = listResources(schedule).find(({ id }) => id === resourceId);
+  const services = serviceDurationsMin.flatMap((durationMin, index) => {
+    const service = schedule.services.find(
+      ({ id }) => id === serviceIds[index],
+    );
+    return service ? { ...service, durationMin } : [];
+  });
+  if (!resource || services.length < serviceIds.length) return undefined;
+  return {
+    services,
+    resources: [resource],
+    durationMin: sumDurationMin(services),
+  };
 }

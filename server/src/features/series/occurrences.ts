@@ -1,6 +1,12 @@
 import type { Database } from '../../db/database.ts';
-import { addDays, getWeekday, listDates } from '../../utils/local-time.ts';
-import { getBusinessInstantMs } from '../availability/opening-hours.ts';
+import {
+  addDays,
+  getDayStartMs,
+  getWeekday,
+  listDates,
+  MINUTE_MS,
+  parseTimeOfDay,
+} from '../../utils/local-time.ts';
 import { createQuote } from '../availability/quote.ts';
 import { getOccupancy } from '../availability/occupancy-repository.ts';
 import type { Schedule } from '../availability/schedule.ts';
@@ -15,7 +21,7 @@ export interface Occurrence extends BookingTerms {
 interface OccurrenceQuery {
   schedule: Schedule;
   selection: Selection;
-  pattern: Omit<SeriesPattern, 'startDate'>;
+  pattern: Omit<SeriesPattern, 'startDate'> & { startsNextDay: boolean };
   /** Inclusive business dates. */
   from: string;
   horizonDate: string;
@@ -27,18 +33,20 @@ export async function listOccurrences(
   db: Database,
   { schedule, selection, pattern, from, horizonDate, now }: OccurrenceQuery,
 ): Promise<Occurrence[]> {
-  const { weekday, startTime, endDate, agreedPriceKurus } = pattern;
+  const { weekday, startTime, startsNextDay, endDate, agreedPriceKurus } =
+    pattern;
   const to = endDate && endDate < horizonDate ? endDate : horizonDate;
   const startTimes = listDates(from, to)
     .filter((date) => getWeekday(date) === weekday)
-    .map((date) => getBusinessInstantMs(schedule, date, startTime))
+    .map((date) => (startsNextDay ? addDays(date, 1) : date))
+    .map((date) => getDayStartMs(date) + parseTimeOfDay(startTime) * MINUTE_MS)
     .filter((startMs) => startMs >= now.getTime());
   if (startTimes.length === 0) return [];
 
   const occupancy = await getOccupancy(db, {
     businessId: schedule.businessId,
-    from,
-    // The last occurrence can start after midnight.
+    // An occurrence near midnight can lie in the opening of an adjacent date.
+    from: addDays(from, -1),
     to: addDays(to, 1),
   });
   return startTimes.map((startMs) => {

@@ -1,6 +1,7 @@
 import {
   sql,
   type Insertable,
+  type RawBuilder,
   type Selectable,
   type SelectQueryBuilder,
 } from 'kysely';
@@ -48,21 +49,34 @@ function selectSeries(
     .where('bookingSeries.businessId', '=', businessId);
 }
 
-/** The series that were not ended and have weeks left, by weekday from Monday and then by time. */
+/** Matches the series that were not ended and have weeks left. */
+function matchActive(now: Date): RawBuilder<boolean> {
+  const today = getLocalDate(now.getTime());
+  return sql`(ended_at is null and (end_date is null or end_date >= ${today}))`;
+}
+
+export async function countActiveSeries(
+  db: Database,
+  businessId: string,
+  now: Date,
+): Promise<number> {
+  const { count } = await db
+    .selectFrom('bookingSeries')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('businessId', '=', businessId)
+    .where(matchActive(now))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** By weekday from Monday and then by time. */
 export function listActiveSeries(
   db: Database,
   businessId: string,
   now: Date,
 ): Promise<SeriesListRow[]> {
   return selectSeries(db, businessId, now)
-    .where('endedAt', 'is', null)
-    .where((eb) =>
-      eb('endDate', 'is', null).or(
-        'endDate',
-        '>=',
-        getLocalDate(now.getTime()),
-      ),
-    )
+    .where(matchActive(now))
     .orderBy(sql`(weekday + 6) % 7`)
     .orderBy('startTime')
     .orderBy('resources.sortOrder')
@@ -135,4 +149,26 @@ export async function updateSeries(
     .set(values)
     .where('id', '=', seriesId)
     .execute();
+}
+
+/**
+ * Stops the series of a resource or service that is being archived. One whose
+ * occurrences were kept stays active until the weeks already booked have passed.
+ */
+export async function stopSeriesUsing(
+  transaction: Database,
+  businessId: string,
+  resourceOrServiceId: string,
+  now: Date,
+): Promise<void> {
+  await sql`
+    update booking_series
+    set end_date = least(end_date, generated_until_date),
+      ended_at = case when not exists (
+        select from bookings
+        where series_id = booking_series.id and status = 'confirmed' and start_at >= ${now}
+      ) then ${now}::timestamptz end
+    where business_id = ${businessId} and ${matchActive(now)}
+      and ${resourceOrServiceId}::uuid = any(service_ids || resource_id)
+  `.execute(transaction);
 }

@@ -3,20 +3,19 @@ import { withBusinessLock } from '../../db/business-lock.ts';
 import type { Database } from '../../db/database.ts';
 import type { Page } from '../../http/pagination.ts';
 import { getSchedule } from '../availability/schedule-cache.ts';
-import { releaseBookings } from '../bookings/cancel-bookings.ts';
+import { cancelBookings } from '../bookings/cancel-bookings.ts';
 import { toPanelBookingResponse } from '../bookings/panel-schemas.ts';
 import {
   selectPanelBookings,
   type PanelBookingRow,
 } from '../bookings/repository.ts';
-import { getSeriesRow, listActiveSeries, updateSeries } from './repository.ts';
+import { getSeriesRow, listActiveSeries } from './repository.ts';
 import {
   toSeriesResponse,
   type SeriesDetail,
   type SeriesKey,
   type SeriesResponse,
 } from './schemas.ts';
-import { createSeriesNotice } from './series-notice.ts';
 
 export async function listSeries(
   { db, clock }: AppContext,
@@ -50,22 +49,17 @@ export function endSeries(
     const series = await getSeriesRow(transaction, key, now);
     if (series.endedAt) return;
 
-    await updateSeries(transaction, series.id, { endedAt: now });
     const schedule = await getSchedule(transaction, key.businessId);
     const occurrences = await listFutureOccurrences(transaction, key, now);
-    const bookings = await releaseBookings(transaction, {
+    await cancelBookings(transaction, {
       schedule,
       bookingIds: occurrences
         .filter(({ status }) => status === 'confirmed')
         .map(({ id }) => id),
+      endedSeriesIds: [series.id],
       cancelledBy: memberUserId,
+      isByBusiness: true,
       notifyAlerts: true,
-      now,
-    });
-    await createSeriesNotice(transaction, {
-      schedule,
-      event: 'series_ended',
-      bookings,
       now,
     });
   });

@@ -61,7 +61,9 @@ export function renderEnglishText(params: TranslatedParams): NoticeText {
       };
     case 'customer_cancelled':
       return {
-        title: 'A customer cancelled',
+        title: params.isSeriesEnded
+          ? 'A customer ended their weekly booking'
+          : 'A customer cancelled',
         body: `${formatCustomer(params.customerName, params.resourceName)}\n${slot}`,
       };
     case 'slot_freed':
@@ -71,7 +73,9 @@ export function renderEnglishText(params: TranslatedParams): NoticeText {
             body: `${slot}. The first to book gets it.`,
           }
         : {
-            title: 'Part of your slot is free',
+            title: params.hasFreeTime
+              ? 'Part of your slot is free'
+              : 'A booking changed, but your slot is not free',
             body: `${slot}. Look at nearby times or set the alert again.`,
           };
   }

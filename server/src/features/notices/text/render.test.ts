@@ -37,14 +37,20 @@ test.each([
   expect(body.split(' ').at(-1)).toBe(expectedPrice);
 });
 
-test('a partly freed slot is not called free', () => {
-  const { title } = renderNoticeText(
-    { ...PARAMS, event: 'slot_freed', isFullyFree: false },
-    'en',
-  );
+test.each([
+  [true, 'Part of your slot is free'],
+  [false, 'A booking changed, but your slot is not free'],
+])(
+  'with hasFreeTime %s, a slot that is not fully free reads: %s',
+  (hasFreeTime, expectedTitle) => {
+    const { title } = renderNoticeText(
+      { ...PARAMS, event: 'slot_freed', isFullyFree: false, hasFreeTime },
+      'en',
+    );
 
-  expect(title).toBe('Part of your slot is free');
-});
+    expect(title).toBe(expectedTitle);
+  },
+);
 
 test('a deleted customer has a neutral name', () => {
   const { body } = renderNoticeText(

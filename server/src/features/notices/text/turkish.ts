@@ -62,7 +62,9 @@ export function renderTurkishText(params: TranslatedParams): NoticeText {
       };
     case 'customer_cancelled':
       return {
-        title: 'Müşteri randevusunu iptal etti',
+        title: params.isSeriesEnded
+          ? 'Müşteri aboneliğini sonlandırdı'
+          : 'Müşteri randevusunu iptal etti',
         body: `${formatCustomer(params.customerName, params.resourceName)}\n${slot}`,
       };
     case 'slot_freed':
@@ -72,7 +74,9 @@ export function renderTurkishText(params: TranslatedParams): NoticeText {
             body: `${slot}. İlk ayırtan alır.`,
           }
         : {
-            title: 'Beklediğin saatin bir kısmı boşaldı',
+            title: params.hasFreeTime
+              ? 'Beklediğin saatin bir kısmı boşaldı'
+              : 'Bir randevu değişti ama beklediğin saat boşalmadı',
             body: `${slot}. Yakın saatlere göz at ya da yeniden alarm kur.`,
           };
   }
