@@ -12,6 +12,8 @@ import { completeEndedBookings } from './completion.ts';
 test.for([
   ['21:00', MONDAY, '23:59', 'confirmed'],
   ['21:00', TUESDAY, '00:00', 'completed'],
+  ['23:00', TUESDAY, '00:00', 'confirmed'],
+  ['23:00', WEDNESDAY, '00:00', 'completed'],
   ['23:30', TUESDAY, '01:00', 'confirmed'],
   ['23:30', WEDNESDAY, '00:00', 'completed'],
 ])(

@@ -17,7 +17,7 @@ export async function completeEndedBookings({
         .updateTable('bookings')
         .set({ status: 'completed', reminderDueAt: null })
         .where('status', '=', 'confirmed')
-        .where('endAt', '<=', new Date(midnightMs))
+        .where('endAt', '<', new Date(midnightMs))
         .returning('businessId'),
     )
     .selectFrom('completed')
