@@ -15,7 +15,7 @@ import type {
 import { matchCustomer } from './search.ts';
 
 const SUGGESTION_COUNT = 5;
-/** Walk-ins and deleted accounts have an empty name and come last. */
+/** Customers known only by phone have an empty name and come last. */
 const SORT_KEY = sql`name = '', name, id`;
 
 export interface CustomerKey {
@@ -33,13 +33,14 @@ interface CustomerFilter extends Partial<CustomerListQuery> {
 }
 
 /** The matching customers by name, each with the totals of their bookings. */
-export async function findCustomers(
+export async function listCustomerRows(
   db: Database,
   businessId: string,
   filter: CustomerFilter = {},
 ): Promise<CustomerRow[]> {
   const { rows } = await sql<CustomerRow>`
-    select c.id, c.name, c.phone, c.is_blocked, c.note, c.created_at, totals.*
+    select c.id, c.name, c.phone, c.is_blocked, c.note, c.created_at,
+      visit_count, no_show_count, total_spent_kurus, last_visit_date
     from ${selectCustomers(businessId, filter)} c,
     lateral (
       select
@@ -54,7 +55,7 @@ export async function findCustomers(
   return rows;
 }
 
-export async function findSuggestions(
+export async function listSuggestions(
   db: Database,
   businessId: string,
   search: string,
@@ -78,7 +79,12 @@ function selectCustomers(
   { customerId, search, cursor, limit }: CustomerFilter,
 ): RawBuilder<unknown> {
   const conditions = [sql`business_id = ${businessId}`];
-  if (customerId) conditions.push(sql`id = ${customerId}`);
+  // A nameless walk-in or a deleted account opens from its booking, but is not listed.
+  conditions.push(
+    customerId
+      ? sql`id = ${customerId}`
+      : sql`(name != '' or phone is not null)`,
+  );
   if (search) conditions.push(matchCustomer(search));
   if (cursor) {
     conditions.push(
@@ -86,7 +92,8 @@ function selectCustomers(
     );
   }
   return sql`(
-    select * from customers where ${sql.join(conditions, sql` and `)}
+    select id, name, phone, is_blocked, note, created_at from customers
+    where ${sql.join(conditions, sql` and `)}
     order by ${SORT_KEY} limit ${sql.lit(limit ?? null)}
   )`;
 }
@@ -106,7 +113,7 @@ export async function updateCustomerRow(
 }
 
 /** Up to `PAGE_SIZE + 1` of the customer's bookings, latest first. */
-export function findCustomerBookings(
+export function listCustomerBookingRows(
   db: Database,
   { businessId, customerId }: CustomerKey,
   { cursor }: HistoryQuery,

@@ -211,8 +211,11 @@ test('an account that is not a customer is never suggested', async ({
 
 test('customers without a name come last, across pages', async ({ server }) => {
   const business = await createTestBusiness(server);
-  const walkIns = Array(21).fill({ customerName: undefined });
-  await bookCustomers(business, [...walkIns, ISMAIL]);
+  const unnamedCustomers = Array.from({ length: 21 }, () => ({
+    customerName: undefined,
+    customerPhone: createTestPhone(),
+  }));
+  await bookCustomers(business, [...unnamedCustomers, ISMAIL]);
 
   const pages = await listAllPages(
     business.owner,
@@ -223,4 +226,16 @@ test('customers without a name come last, across pages', async ({ server }) => {
     'İsmail Işık',
     ...Array(21).fill(''),
   ]);
+});
+
+test('a walk-in is listed only with a name', async ({ server }) => {
+  const business = await createTestBusiness(server);
+  await bookCustomers(business, [
+    { customerName: undefined },
+    { customerName: 'Can' },
+  ]);
+
+  const { items } = await getAsOwner(business, '/customers');
+
+  expect(listNames(items)).toEqual(['Can']);
 });

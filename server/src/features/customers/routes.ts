@@ -2,7 +2,7 @@ import { defineRoute, type Route } from '../../http/define-route.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { businessParamsSchema } from '../../http/schemas.ts';
 import { panelBookingSchema } from '../bookings/panel-schemas.ts';
-import { findSuggestions } from './repository.ts';
+import { listSuggestions } from './repository.ts';
 import {
   customerListQuerySchema,
   customerParamsSchema,
@@ -46,7 +46,7 @@ export const customerRoutes: Route[] = [
       response: createPageSchema(customerSuggestionSchema),
     },
     async ({ context, params, query }) => ({
-      items: await findSuggestions(context.db, params.businessId, query.search),
+      items: await listSuggestions(context.db, params.businessId, query.search),
       nextCursor: null,
     }),
   ),

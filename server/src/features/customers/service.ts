@@ -8,8 +8,8 @@ import {
   type PanelBookingResponse,
 } from '../bookings/panel-schemas.ts';
 import {
-  findCustomerBookings,
-  findCustomers,
+  listCustomerBookingRows,
+  listCustomerRows,
   updateCustomerRow,
   type CustomerKey,
   type CustomerRow,
@@ -26,7 +26,7 @@ export async function listCustomers(
   businessId: string,
   query: CustomerListQuery,
 ): Promise<Page<CustomerResponse>> {
-  const rows = await findCustomers(db, businessId, {
+  const rows = await listCustomerRows(db, businessId, {
     ...query,
     limit: PAGE_SIZE + 1,
   });
@@ -37,7 +37,7 @@ export async function getCustomer(
   db: Database,
   { businessId, customerId }: CustomerKey,
 ): Promise<CustomerResponse> {
-  const [row] = await findCustomers(db, businessId, { customerId });
+  const [row] = await listCustomerRows(db, businessId, { customerId });
   if (!row) throw createNotFoundError('customerId', customerId);
   return toCustomerResponse(row);
 }
@@ -59,7 +59,7 @@ export async function listCustomerBookings(
   key: CustomerKey,
   query: HistoryQuery,
 ): Promise<Page<PanelBookingResponse>> {
-  const rows = await findCustomerBookings(db, key, query);
+  const rows = await listCustomerBookingRows(db, key, query);
   // An empty page may also mean that the business has no such customer.
   if (rows.length === 0) await getCustomer(db, key);
   return createPage(rows, toPanelBookingResponse, ({ startAt, id }) => ({

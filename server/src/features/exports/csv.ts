@@ -2,7 +2,7 @@ import { stringify } from 'csv-stringify/sync';
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
 import { parsePhoneNumberWithError } from 'libphonenumber-js/max';
-import { getUtcOffsetMin } from '../../utils/local-time.ts';
+import { formatInstant } from '../notices/text/format.ts';
 
 dayjs.extend(utc);
 
@@ -36,6 +36,5 @@ export function formatDate(date: string): string {
 }
 
 export function formatTime(instant: Date): string {
-  const offsetMin = getUtcOffsetMin(instant.getTime());
-  return dayjs.utc(instant).add(offsetMin, 'minute').format('HH:mm');
+  return formatInstant(instant.toISOString(), 'tr', 'HH:mm');
 }

@@ -90,3 +90,19 @@ test.for([
     expect(line).toBe(`Burak Işık;;0;0;0,00;;Hayır;${expectedCell}`);
   },
 );
+
+test('the customer export omits a walk-in without a name', async ({
+  server,
+}) => {
+  const business = await createTestBusiness(server);
+  await createTestBooking(business, toInstant(MONDAY, '10:00'), {
+    customerName: undefined,
+  });
+
+  const [, ...customerLines] = await getCsvLines(
+    business,
+    '/exports/customers',
+  );
+
+  expect(customerLines).toEqual([]);
+});

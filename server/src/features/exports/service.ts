@@ -1,7 +1,7 @@
 import type { Database } from '../../db/database.ts';
 import type { Locale } from '../../db/tables/accounts.ts';
 import { selectPanelBookings } from '../bookings/repository.ts';
-import { findCustomers } from '../customers/repository.ts';
+import { listCustomerRows } from '../customers/repository.ts';
 import type { Period } from '../reports/period.ts';
 import { matchPeriod } from '../reports/repository.ts';
 import {
@@ -19,7 +19,7 @@ export async function exportCustomers(
   locale: Locale,
 ): Promise<string> {
   const labels = LABELS_BY_LOCALE[locale];
-  const customers = await findCustomers(db, businessId);
+  const customers = await listCustomerRows(db, businessId);
   return formatCsv(
     labels.customerHeaders,
     customers.map((customer) => ({
