@@ -80,6 +80,7 @@ export function Sheet({
               accessibilityLabel={null}
               topInset={insets.top + spacing.xl}
               enablePanDownToClose={!hasUnsavedChanges}
+              overDragResistanceFactor={0}
               activeOffsetY={DRAG_THRESHOLD}
               failOffsetX={DRAG_THRESHOLD}
               onClose={onClose}
