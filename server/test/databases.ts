@@ -5,6 +5,14 @@ import {
 } from '../dev/admin-database.ts';
 import { readDatabaseUrl } from '../src/config.ts';
 
+/** Skips autovacuum, which only a superuser may terminate. */
+function terminateConnections(url, name) {
+  return runAdminStatement(
+    url,
+    `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}' and usename = current_user`,
+  );
+}
+
 /** Creates a database beside the one in DATABASE_URL, which tests never touch. */
 export async function createTestDatabase(templateName = 'template1') {
   const name = `sirasende_test_${randomBytes(6).toString('hex')}`;
@@ -16,17 +24,17 @@ export async function createTestDatabase(templateName = 'template1') {
   return {
     name,
     url,
-    drop: () => runAdminStatement(url, `drop database ${name} with (force)`),
+    async drop() {
+      await terminateConnections(url, name);
+      await runAdminStatement(url, `drop database ${name}`);
+    },
     /** Drops and refuses every connection to this database, as an outage does. */
     async startOutage() {
       await runAdminStatement(
         url,
         `alter database ${name} allow_connections false`,
       );
-      await runAdminStatement(
-        url,
-        `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}'`,
-      );
+      await terminateConnections(url, name);
     },
     endOutage: () =>
       runAdminStatement(url, `alter database ${name} allow_connections true`),
