@@ -14,3 +14,4 @@ export const useLocalSearchParams = jest.fn(() => ({}));
 export const useIsFocused = () => true;
 export const useNavigation = () => ({ dispatch: jest.fn() });
 export const useFocusEffect = (effect) => useEffect(effect, [effect]);
+export const Stack = { Screen: jest.fn(() => null) };

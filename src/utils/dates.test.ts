@@ -4,6 +4,7 @@ import {
   formatDate,
   formatTime,
   getLocalDate,
+  isValidDate,
   listWeekDates,
   toInstant,
 } from './dates';
@@ -33,4 +34,13 @@ test.each([
   await i18n.changeLanguage(locale);
 
   expect(formatDate('2027-01-12')).toBe(expectedText);
+});
+
+test.each([
+  ['2027-02-28', true],
+  ['2027-02-30', false],
+  ['Invalid Date', false],
+  [undefined, false],
+])('isValidDate(%s) is %s', (date, expectedResult) => {
+  expect(isValidDate(date)).toBe(expectedResult);
 });

@@ -19,10 +19,14 @@ dayjs.updateLocale('tr', {
 
 const DATE_PATTERN = 'YYYY-MM-DD';
 
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
 /** Monday first; 0 is Sunday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
-export type DateFormat = keyof typeof common.dateFormats;
+type DateFormat = keyof typeof common.dateFormats;
 
 function getUtcOffsetMin(): number {
   return useSessionStore.getState().user.utcOffsetMin;
@@ -53,13 +57,27 @@ export function addDays(date: string, dayCount: number): string {
   return dayjs.utc(date).add(dayCount, 'day').format(DATE_PATTERN);
 }
 
+/** True for a YYYY-MM-DD date that exists in the calendar. */
+export function isValidDate(date: string | undefined): date is string {
+  return (
+    date !== undefined &&
+    /^\d{4}-\d\d-\d\d$/.test(date) &&
+    addDays(date, 0) === date
+  );
+}
+
 export function getWeekday(date: string): number {
   return dayjs.utc(date).day();
 }
 
+/** The Monday of the week that contains `date`. */
+export function getMonday(date: string): string {
+  return addDays(date, -WEEKDAYS.indexOf(getWeekday(date)));
+}
+
 /** The seven dates, Monday first, of the week that contains `date`. */
 export function listWeekDates(date: string): string[] {
-  const monday = addDays(date, -WEEKDAYS.indexOf(getWeekday(date)));
+  const monday = getMonday(date);
   return WEEKDAYS.map((_, index) => addDays(monday, index));
 }
 
@@ -88,6 +106,14 @@ export function formatRelativeDate(
   if (date === addDays(today, 1)) return i18n.t('common.tomorrow');
   if (date === addDays(today, -1)) return i18n.t('common.yesterday');
   return formatDate(date, format);
+}
+
+/** "Today 14:30", or the date in `format` and the time. */
+export function formatRelativeDateTime(
+  instant: string,
+  format: DateFormat = 'short',
+): string {
+  return `${formatRelativeDate(getLocalDate(instant), format)} ${formatTime(instant)}`;
 }
 
 export function formatDateTime(

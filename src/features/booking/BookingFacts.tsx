@@ -12,7 +12,7 @@ import { Row } from '@/components/Row';
 import type { BookingBusiness } from '@/services/api/generated';
 import { formatDate, formatTimeRange, getLocalDate } from '@/utils/dates';
 import { joinDetails } from '@/utils/join-details';
-import { formatAddress, formatNightOf } from './booking-text';
+import { formatAddress, formatNightOf } from './format';
 
 interface BookingFactsProps {
   business: BookingBusiness;

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Touchable } from '@/components/Touchable';
-import { formatNightOf } from '@/features/booking/booking-text';
+import { formatNightOf } from '@/features/booking/format';
 import type { Booking } from '@/services/api/generated';
 import { formatTimeRange, getLocalDate } from '@/utils/dates';
 import { joinDetails } from '@/utils/join-details';

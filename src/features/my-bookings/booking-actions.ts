@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { Share } from 'react-native';
 import { showToast } from '@/components/toast-store';
-import { formatAddress } from '@/features/booking/booking-text';
+import { formatAddress } from '@/features/booking/format';
 import { i18n } from '@/i18n';
 import type { Booking } from '@/services/api/generated';
 import type { CalendarService } from '@/services/device/calendar';

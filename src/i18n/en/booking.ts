@@ -14,6 +14,7 @@ export const booking: typeof source = {
   noServiceChosen: 'No service chosen yet',
   noQualifiedResource:
     'No single barber offers all of these. Remove one and book it separately.',
+  tooLong: 'A booking can have at most 10 services and last 12 hours.',
   noServicesTitle: 'Not bookable in the app right now',
   noServicesHint: 'This business lists no services. You can call and ask.',
   nightOf: '{{weekday}} night',

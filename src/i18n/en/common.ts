@@ -9,7 +9,6 @@ export const common: typeof source = {
   saved: 'Saved',
   delete: 'Delete',
   edit: 'Edit',
-  add: 'Add',
   done: 'Done',
   select: 'Select',
   retry: 'Try again',
@@ -18,6 +17,7 @@ export const common: typeof source = {
   call: 'Call',
   directions: 'Directions',
   share: 'Share',
+  shareFailed: 'Could not open sharing.',
   total: 'Total',
   today: 'Today',
   tomorrow: 'Tomorrow',
@@ -27,6 +27,7 @@ export const common: typeof source = {
   hour: 'Hour',
   minute: 'Minute',
   continue: 'Continue',
+  series: 'Weekly',
   duration: '{{minutes}} min',
   step: 'Step {{step}} of {{stepCount}}',
   businessType: {

@@ -29,7 +29,7 @@ export const errors: typeof source = {
   slot_already_held: 'You already have a booking at this time.',
   bookings_affected: 'This change affects some bookings.',
   series_conflict: 'Some weeks are taken. Check the conflicts.',
-  price_rule_overlap: 'These times overlap another price rule.',
+  price_rule_overlap: 'These times overlap another special price.',
   item_limit_reached:
     'This list is full. Delete an item before adding another.',
   member_exists: 'This number is already on the team.',

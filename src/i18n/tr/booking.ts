@@ -12,6 +12,7 @@ export const booking = {
   noServiceChosen: 'Henüz hizmet seçmedin',
   noQualifiedResource:
     'Bu hizmetlerin hepsini veren tek bir berber yok. Birini çıkarıp onu ayrıca alabilirsin.',
+  tooLong: 'Bir randevu en fazla 10 hizmet ve 12 saat olabilir.',
   noServicesTitle: 'Şu an uygulamadan randevu alınamıyor',
   noServicesHint: 'İşletmenin listesinde hizmet yok. Arayıp sorabilirsin.',
   nightOf: '{{weekday}} gecesi',

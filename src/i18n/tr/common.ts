@@ -7,7 +7,6 @@ export const common = {
   saved: 'Kaydedildi',
   delete: 'Sil',
   edit: 'Düzenle',
-  add: 'Ekle',
   done: 'Tamam',
   select: 'Seç',
   retry: 'Tekrar dene',
@@ -16,6 +15,7 @@ export const common = {
   call: 'Ara',
   directions: 'Yol tarifi',
   share: 'Paylaş',
+  shareFailed: 'Paylaşım açılamadı.',
   total: 'Toplam',
   today: 'Bugün',
   tomorrow: 'Yarın',
@@ -25,6 +25,7 @@ export const common = {
   hour: 'Saat',
   minute: 'Dakika',
   continue: 'Devam',
+  series: 'Abonelik',
   duration: '{{minutes}} dk',
   step: 'Adım {{step}}/{{stepCount}}',
   businessType: {

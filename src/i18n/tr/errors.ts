@@ -20,7 +20,7 @@ export const errors = {
   booking_too_far_ahead: 'En fazla 26 hafta sonrasına randevu eklenebilir.',
   cancel_cutoff_passed: 'İptal süresi geçti. İşletmeyi ara.',
   status_too_early: 'Bu işaretleme için henüz erken.',
-  customer_blocked: 'Bu işletmeden randevu almak için işletmeyi ara.',
+  customer_blocked: 'Randevu almak için işletmeyi ara.',
   idempotency_key_reused:
     'Bu istek daha önce gönderilmiş. Randevularını kontrol et.',
   alert_limit_reached: 'En fazla 5 alarm kurabilirsin. Önce birini sil.',
@@ -28,7 +28,7 @@ export const errors = {
   slot_already_held: 'Bu saatte zaten randevun var.',
   bookings_affected: 'Bu değişiklik bazı randevuları etkiliyor.',
   series_conflict: 'Bazı haftalar dolu. Çakışmaları kontrol et.',
-  price_rule_overlap: 'Bu saatler başka bir fiyat kuralıyla çakışıyor.',
+  price_rule_overlap: 'Bu saatler başka bir özel fiyatla çakışıyor.',
   item_limit_reached: 'Liste doldu. Yenisini eklemek için önce birini sil.',
   member_exists: 'Bu numara zaten ekipte.',
   member_not_signed_up: 'Bu kişi henüz uygulamaya giriş yapmadı.',
