@@ -9,8 +9,8 @@ import {
 import { listScheduleVersions, readSchedules } from './schedule-repository.ts';
 import type { Occupancy, Schedule, ScheduleKey } from './schedule.ts';
 
-/** In characters of JSON: about 5,000 typical businesses. */
-const MAX_CACHE_SIZE = 12_000_000;
+/** In characters of JSON: about 6,000 typical businesses. */
+const MAX_CACHE_SIZE = 20_000_000;
 
 /**
  * By business id. An entry is used only together with a read that returns its
