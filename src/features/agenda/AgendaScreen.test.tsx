@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -15,6 +15,7 @@ import {
 import { createErrorReply, mockApi } from '@test/api-mock';
 import { OWNER_MEMBERSHIP, renderScreen } from '@test/render-screen';
 import { router } from '@test/router-mock';
+import { queryClient } from '@/services/api/query-client';
 import { AgendaScreen } from './AgendaScreen';
 
 async function renderAgenda(overridesByDate, options) {
@@ -25,6 +26,12 @@ async function renderAgenda(overridesByDate, options) {
 
 function setClock(time, date) {
   jest.spyOn(Date, 'now').mockReturnValue(Date.parse(toInstant(time, date)));
+}
+
+function tapGrid(point) {
+  return act(async () =>
+    fireGestureHandler(getByGestureTestId('empty-cell-tap'), [point]),
+  );
 }
 
 beforeAll(setPhoneDimensions);
@@ -121,11 +128,7 @@ test('the week strip selects a day', async () => {
 test('an empty cell starts a manual booking at its resource and time', async () => {
   await renderAgenda();
 
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId('empty-cell-tap'), [
-      { x: 200, y: 180 },
-    ]),
-  );
+  await tapGrid({ x: 200, y: 180 });
 
   expect(router.push).toHaveBeenCalledWith({
     pathname: '/manual-booking',
@@ -135,6 +138,46 @@ test('an empty cell starts a manual booking at its resource and time', async () 
       start: toInstant('10:30'),
     },
   });
+});
+
+test("empty cells are counted from the opening's start", async () => {
+  const opening = { start: toInstant('09:15'), end: toInstant('19:00') };
+  await renderAgenda({ '2027-01-11': { opening } });
+
+  await tapGrid({ x: 200, y: 160 });
+
+  expect(router.push.mock.lastCall[0].params.start).toBe(toInstant('10:15'));
+});
+
+test('a tap just below a 15-minute block opens that booking', async () => {
+  const bookings = [createAgendaBooking({ end: toInstant('10:15') })];
+  await renderAgenda({ '2027-01-11': { bookings } });
+
+  await tapGrid({ x: 20, y: 164 });
+
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  expect(screen.getByRole('link', { name: /Burak Işık/ })).toBeOnTheScreen();
+  expect(router.push).not.toHaveBeenCalled();
+});
+
+test("an hour's label gives way to the now label", async () => {
+  setClock('12:11');
+
+  await renderAgenda();
+
+  const hourLabels = screen.getAllByText(/^1[1-3]:00$/, {
+    includeHiddenElements: true,
+  });
+  expect(hourLabels.map(({ props }) => props.children)).toEqual([
+    '11:00',
+    '13:00',
+  ]);
+});
+
+test('the current date is dropped from the route, so that the agenda follows the day', async () => {
+  await renderAgenda({}, { params: { date: '2027-01-11' } });
+
+  expect(router.setParams).toHaveBeenCalledWith({ date: undefined });
 });
 
 test('a closed day without bookings says so', async () => {

@@ -1,5 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -9,14 +9,14 @@ import { Screen } from '@/components/Screen';
 import { usePanel } from '@/features/panel/panel-context';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { Agenda } from '@/services/api/generated';
-import { addDays } from '@/utils/dates';
+import { addDays, isValidDate } from '@/utils/dates';
 import { AgendaHeader } from './AgendaHeader';
 import { useStyles } from './AgendaScreen.styles';
 import { EmptyDay } from './EmptyDay';
 import { DayGrid } from './grid/DayGrid';
 import type { AgendaSlot } from './grid/drag-target';
 import { ReturnButton } from './ReturnButton';
-import { BookingSheet } from './sheet/BookingSheet';
+import { PanelBookingSheet } from './sheet/PanelBookingSheet';
 import { SwipeArea, type SwipeDirection } from './timeline/SwipeArea';
 import { TimelineSkeleton } from './timeline/TimelineSkeleton';
 import {
@@ -25,10 +25,6 @@ import {
   useCurrentBusinessDate,
 } from './use-agenda-week';
 import { useBookingMove } from './use-booking-move';
-
-function isValidDate(date: string | undefined): date is string {
-  return date !== undefined && addDays(date, 0) === date;
-}
 
 export function AgendaScreen(): ReactNode {
   const styles = useStyles();
@@ -45,8 +41,14 @@ export function AgendaScreen(): ReactNode {
   const openBookingId = pressedBookingId ?? params.bookingId;
 
   // Without a date in the route, the agenda moves on when the business day ends.
+  const isCurrentDatePinned =
+    useIsFocused() && day?.date === currentDate && params.date === currentDate;
+  useEffect(() => {
+    if (isCurrentDatePinned) router.setParams({ date: undefined });
+  }, [isCurrentDatePinned]);
+
   const showDate = (nextDate: string): void =>
-    router.setParams({ date: nextDate === currentDate ? undefined : nextDate });
+    router.setParams({ date: nextDate });
   const showAdjacentDate = (direction: SwipeDirection): void =>
     showDate(addDays(date, direction));
   const startManualBooking = (slot?: AgendaSlot): void =>
@@ -112,7 +114,7 @@ export function AgendaScreen(): ReactNode {
         )}
       </View>
       {openBookingId ? (
-        <BookingSheet
+        <PanelBookingSheet
           key={openBookingId}
           bookingId={openBookingId}
           listedBooking={day?.bookings.find(({ id }) => id === openBookingId)}

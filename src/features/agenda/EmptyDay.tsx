@@ -14,14 +14,14 @@ export function EmptyDay({ day }: { day: AgendaDay }): ReactNode {
 
   if (day.resources.length === 0) {
     const action = {
-      label: t('agenda.noResources.action'),
+      label: t('manualBooking.openCatalog'),
       onPress: () => router.push('/catalog'),
     };
     return (
       <EmptyState
         icon={Columns3}
-        title={t(`agenda.noResources.${businessType}`)}
-        hint={t('agenda.noResources.hint')}
+        title={t(`catalog.resources.${businessType}.emptyTitle`)}
+        hint={t('agenda.noResourcesHint')}
         action={hasPermission('catalog') ? action : undefined}
       />
     );

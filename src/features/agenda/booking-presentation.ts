@@ -5,9 +5,13 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Globe from 'lucide-react-native/icons/globe';
 import UserX from 'lucide-react-native/icons/user-x';
 import X from 'lucide-react-native/icons/x';
-import { formatCustomerName } from '@/features/manual-booking/labels';
+import { formatNightOf } from '@/features/booking/format';
+import { formatCustomerName } from '@/features/customers/format';
+import { i18n } from '@/i18n';
 import type { PanelBooking } from '@/services/api/generated';
 import type { ToneName } from '@/theme/palette';
+import { formatDate, getLocalDate } from '@/utils/dates';
+import { joinDetails } from '@/utils/join-details';
 
 interface BookingAppearance {
   tone: ToneName;
@@ -27,10 +31,16 @@ export const ORIGIN_APPEARANCES = {
   series: { tone: 'violet', icon: Repeat },
 } satisfies Record<string, BookingAppearance>;
 
-export function getBookingOrigin(
-  booking: PanelBooking,
-): keyof typeof ORIGIN_APPEARANCES {
+type BookingOrigin = keyof typeof ORIGIN_APPEARANCES;
+
+export function getBookingOrigin(booking: PanelBooking): BookingOrigin {
   return booking.seriesId ? 'series' : booking.source;
+}
+
+export function formatOrigin(origin: BookingOrigin): string {
+  return i18n.t(
+    origin === 'series' ? 'common.series' : `agenda.source.${origin}`,
+  );
 }
 
 /** A confirmed booking is drawn by its origin, any other by its status. */
@@ -40,10 +50,21 @@ export function getBookingAppearance(booking: PanelBooking): BookingAppearance {
     : STATUS_APPEARANCES[booking.status];
 }
 
-export function getCustomerLabel(booking: PanelBooking): string {
+export function formatCustomerLabel(booking: PanelBooking): string {
   return formatCustomerName(booking.customerName, booking.customerPhone);
 }
 
 export function formatServiceNames({ services }: PanelBooking): string {
   return services.map(({ name }) => name).join(', ');
+}
+
+/** The calendar date, and for a start after midnight the night that it belongs to. */
+export function formatBookingDate({
+  start,
+  businessDate,
+}: PanelBooking): string {
+  return joinDetails(
+    formatDate(getLocalDate(start)),
+    formatNightOf(start, businessDate),
+  );
 }

@@ -4,11 +4,7 @@ import { usePanel } from '@/features/panel/panel-context';
 import { useNow } from '@/hooks/use-now';
 import type { Agenda, AgendaDay } from '@/services/api/generated';
 import { getAgendaOptions } from '@/services/api/generated/@tanstack/react-query.gen';
-import { addDays, getLocalDate, getWeekday, WEEKDAYS } from '@/utils/dates';
-
-export function getMonday(date: string): string {
-  return addDays(date, -WEEKDAYS.indexOf(getWeekday(date)));
-}
+import { addDays, getLocalDate, getMonday } from '@/utils/dates';
 
 /**
  * The week that contains `date`, so that changing the day needs no request.

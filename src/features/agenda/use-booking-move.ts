@@ -5,7 +5,7 @@ import { useBookingUpdate } from '@/features/manual-booking/use-booking-update';
 import type { PanelBooking } from '@/services/api/generated';
 import { formatTime } from '@/utils/dates';
 import { joinDetails } from '@/utils/join-details';
-import { getCustomerLabel } from './booking-presentation';
+import { formatCustomerLabel } from './booking-presentation';
 import type { AgendaSlot } from './grid/drag-target';
 
 /** Moves a dropped booking after a confirmation. Resolves once the agenda shows the result. */
@@ -20,7 +20,7 @@ export function useBookingMove(
     const isConfirmed = await requestConfirmation({
       title: t('agenda.moveDialog.title'),
       message: t('agenda.moveDialog.message', {
-        name: getCustomerLabel(booking),
+        name: formatCustomerLabel(booking),
         previous: joinDetails(formatTime(booking.start), booking.resourceName),
         next: joinDetails(formatTime(start), resource.name),
       }),

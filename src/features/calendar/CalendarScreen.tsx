@@ -16,12 +16,11 @@ import { ReturnButton } from '@/features/agenda/ReturnButton';
 import { SwipeArea } from '@/features/agenda/timeline/SwipeArea';
 import { TimelineSkeleton } from '@/features/agenda/timeline/TimelineSkeleton';
 import {
-  getMonday,
   useAgendaWeek,
   useCurrentBusinessDate,
 } from '@/features/agenda/use-agenda-week';
 import { usePanel } from '@/features/panel/panel-context';
-import { addDays, formatDateRange } from '@/utils/dates';
+import { addDays, formatDateRange, getMonday } from '@/utils/dates';
 import { useStyles } from './CalendarScreen.styles';
 import { Legend } from './Legend';
 import { countBookings, filterDayByResource, listResources } from './week-days';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Badge } from '@/components/Badge';
 import {
+  formatOrigin,
   ORIGIN_APPEARANCES,
   STATUS_APPEARANCES,
 } from '@/features/agenda/booking-presentation';
@@ -23,7 +24,7 @@ export function Legend(): ReactNode {
       {(['app', 'manual', 'series'] as const).map((origin) => (
         <Badge
           key={origin}
-          label={t(`agenda.source.${origin}`)}
+          label={formatOrigin(origin)}
           {...ORIGIN_APPEARANCES[origin]}
         />
       ))}

@@ -3,7 +3,7 @@ import { View, StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import {
   getBookingAppearance,
-  getCustomerLabel,
+  formatCustomerLabel,
 } from '@/features/agenda/booking-presentation';
 import type { BookingFrame } from '@/features/agenda/timeline/booking-frames';
 import { useAppTheme } from '@/theme/theme';
@@ -19,8 +19,9 @@ export function WeekBlock({ frame }: { frame: BookingFrame }): ReactNode {
   const { tone, icon: Icon } = getBookingAppearance(booking);
   const colors = useAppTheme().palette.tones[tone];
   const hasName = width >= MIN_WIDTH_WITH_NAME && height > LINE_HEIGHT;
-  // The ordinary case has no icon, so that the others stand out in a full week.
-  const isOrdinary = booking.status === 'confirmed' && booking.source === 'app';
+  // A confirmed app booking has no icon, so that the others stand out in a full week.
+  const isConfirmedAppBooking =
+    booking.status === 'confirmed' && booking.source === 'app';
   const hasRoomForIcon = hasName
     ? height > 2 * LINE_HEIGHT + 2
     : Math.min(width, height) >= MIN_SIZE_WITH_ICON;
@@ -49,10 +50,10 @@ export function WeekBlock({ frame }: { frame: BookingFrame }): ReactNode {
           allowFontScaling={false}
           style={styles.name}
         >
-          {getCustomerLabel(booking).split(' ')[0]}
+          {formatCustomerLabel(booking).split(' ')[0]}
         </AppText>
       )}
-      {hasRoomForIcon && !isOrdinary && (
+      {hasRoomForIcon && !isConfirmedAppBooking && (
         <Icon size={9} color={colors.foreground} />
       )}
     </View>

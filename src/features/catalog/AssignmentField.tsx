@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Chip } from '@/components/Chip';
-import { ChipField } from '@/features/hours/ChipField';
+import { ChipField } from '@/components/ChipField';
 import { toggleItem } from '@/utils/toggle-item';
 
 export interface Assignment {

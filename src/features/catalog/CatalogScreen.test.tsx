@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createErrorReply, mockApi } from '@test/api-mock';
 import {
   CATALOG,
@@ -7,6 +7,7 @@ import {
 } from '@test/catalog-fixtures';
 import { fillField, listWrites, pressControl } from '@test/editor-steps';
 import { OWNER_MEMBERSHIP, renderScreen } from '@test/render-screen';
+import { queryClient } from '@/services/api/query-client';
 import { CatalogScreen } from './CatalogScreen';
 
 function renderCatalog(replies = {}) {
@@ -136,4 +137,22 @@ test('an overlapping price rule is refused in its sheet', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/overlap/);
   expect(screen.getByText('Regular price: ₺250')).toBeOnTheScreen();
+});
+
+test('a service deleted by another member is not created again by its open editor', async () => {
+  renderCatalog();
+  await pressControl(/Shave/);
+  const requests = mockApi({
+    [`GET ${PANEL_PATH}/catalog`]: { ...CATALOG, services: [] },
+  });
+  await act(() => queryClient.invalidateQueries());
+  await screen.findByText('No services yet');
+
+  await pressControl('Save');
+
+  await waitFor(() =>
+    expect(listWrites(requests).map(({ route }) => route)).toEqual([
+      `PATCH ${PANEL_PATH}/services/shave`,
+    ]),
+  );
 });

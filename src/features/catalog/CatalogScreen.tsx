@@ -1,5 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
-import LandPlot from 'lucide-react-native/icons/land-plot';
+import Goal from 'lucide-react-native/icons/goal';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +9,7 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { StackHeader } from '@/components/StackHeader';
 import { usePanel } from '@/features/panel/panel-context';
-import type { Catalog } from '@/services/api/generated';
-import { getCatalogOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import type { Catalog, Resource, Service } from '@/services/api/generated';
 import { CatalogList } from './CatalogList';
 import { useStyles } from './CatalogScreen.styles';
 import { PanelResourceSheet } from './PanelResourceSheet';
@@ -20,15 +18,19 @@ import type { CatalogListName } from './ReorderSheet';
 import { ResourceCard } from './ResourceCard';
 import { SERVICE_ICONS } from './service-icons';
 import { ServiceCard } from './ServiceCard';
+import { useCatalogQuery } from './use-catalog-query';
 
 export function CatalogScreen(): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { path, businessName, businessType } = usePanel();
-  const catalogQuery = useQuery(getCatalogOptions({ path }));
+  const { businessName, businessType } = usePanel();
+  const catalogQuery = useCatalogQuery();
   const [listName, setListName] = useState<CatalogListName>('services');
-  // An editor without an itemId adds an item.
-  const [editor, setEditor] = useState<{ itemId?: string }>();
+  // An editor without an item adds one. It keeps its item in case another member deletes it.
+  const [editor, setEditor] = useState<{
+    service?: Service;
+    resource?: Resource;
+  }>();
   const textKeys = {
     services: 'catalog.services',
     resources: `catalog.resources.${businessType}`,
@@ -51,13 +53,16 @@ export function CatalogScreen(): ReactNode {
           <ServiceCard
             service={service}
             catalog={catalog}
-            onPress={() => setEditor({ itemId: service.id })}
+            onPress={() => setEditor({ service })}
           />
         )}
       />
       {editor && (
         <PanelServiceSheet
-          service={catalog.services.find(({ id }) => id === editor.itemId)}
+          service={
+            catalog.services.find(({ id }) => id === editor.service?.id) ??
+            editor.service
+          }
           resources={catalog.resources}
           onClose={closeEditor}
         />
@@ -68,19 +73,19 @@ export function CatalogScreen(): ReactNode {
     <>
       <CatalogList
         {...listProps}
-        emptyIcon={businessType === 'barber' ? Users : LandPlot}
+        emptyIcon={businessType === 'barber' ? Users : Goal}
         items={catalog.resources}
         renderCard={(resource) => (
           <ResourceCard
             resource={resource}
             catalog={catalog}
-            onPress={() => setEditor({ itemId: resource.id })}
+            onPress={() => setEditor({ resource })}
           />
         )}
       />
       {editor && (
         <PanelResourceSheet
-          resource={catalog.resources.find(({ id }) => id === editor.itemId)}
+          resource={editor.resource}
           services={catalog.services}
           onClose={closeEditor}
         />

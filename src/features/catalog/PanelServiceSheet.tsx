@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAffectedBookings } from '@/features/hours/use-affected-bookings';
 import { usePanel } from '@/features/panel/panel-context';
+import { createSuccessOptions } from '@/features/panel/success-options';
 import type { Resource, Service } from '@/services/api/generated';
 import {
   createServiceMutation,
   deleteServiceMutation,
   updateServiceMutation,
 } from '@/services/api/generated/@tanstack/react-query.gen';
-import { confirmDeletion, createSuccessOptions } from './editor-feedback';
+import { confirmDeletion } from './confirm-deletion';
 import { PriceRuleList } from './PriceRuleList';
 import type { ServiceDetails } from './service-form';
 import { ServiceSheet } from './ServiceSheet';

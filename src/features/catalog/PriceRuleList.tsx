@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AddRow } from '@/components/AddRow';
 import { Field } from '@/components/Field';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { AddRow } from '@/features/hours/AddRow';
 import { formatWeeklyPeriod } from '@/features/hours/weekly-period';
 import type { PriceRule, Service } from '@/services/api/generated';
 import { formatPrice } from '@/utils/money';

@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { EditorActions } from '@/components/EditorActions';
 import { FormTextField } from '@/components/FormTextField';
+import { PresetButtons } from '@/components/PresetButtons';
 import { Sheet } from '@/components/Sheet';
-import { PresetButtons } from '@/features/hours/PresetButtons';
 import { validateWeekdays } from '@/features/hours/weekly-period';
 import { WeeklyPeriodFields } from '@/features/hours/WeeklyPeriodFields';
 import { usePanel } from '@/features/panel/panel-context';
+import { createSuccessOptions } from '@/features/panel/success-options';
 import { getErrorCode, getErrorMessage } from '@/services/api/errors';
 import type { ErrorCode, PriceRule, Service } from '@/services/api/generated';
 import {
@@ -19,7 +20,7 @@ import {
 } from '@/services/api/generated/@tanstack/react-query.gen';
 import { formatAmount, formatPrice, parsePrice } from '@/utils/money';
 import { validatePrice } from '@/utils/validation';
-import { confirmDeletion, createSuccessOptions } from './editor-feedback';
+import { confirmDeletion } from './confirm-deletion';
 import { EVENING_PERIOD, listPriceRulePresets } from './price-rule-presets';
 
 interface PriceRuleSheetProps {

@@ -13,13 +13,13 @@ import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { usePanel } from '@/features/panel/panel-context';
+import { createSuccessOptions } from '@/features/panel/success-options';
 import {
   reorderResourcesMutation,
   reorderServicesMutation,
 } from '@/services/api/generated/@tanstack/react-query.gen';
 import { spacing } from '@/theme/tokens';
 import { playSelectionHaptic } from '@/utils/haptics';
-import { createSuccessOptions } from './editor-feedback';
 
 export type CatalogListName = 'services' | 'resources';
 

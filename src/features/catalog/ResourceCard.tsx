@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/Badge';
+import { ResourceAvatar } from '@/components/ResourceAvatar';
 import type { Catalog, Resource } from '@/services/api/generated';
 import { CatalogCard } from './CatalogCard';
-import { ResourceAvatar } from './ResourceAvatar';
 
 interface ResourceCardProps {
   resource: Resource;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/Badge';
 import { IconTile } from '@/components/IconTile';
 import type { Catalog, Service } from '@/services/api/generated';
+import { joinDetails } from '@/utils/join-details';
 import { formatPrice } from '@/utils/money';
 import { CatalogCard } from './CatalogCard';
 import { SERVICE_ICONS } from './service-icons';
@@ -34,7 +35,7 @@ export function ServiceCard({
     <CatalogCard
       leading={<IconTile icon={SERVICE_ICONS[businessType]} />}
       title={service.name}
-      subtitle={[durationText, performerText].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(durationText, performerText)}
       price={formatPrice(service.priceKurus)}
       badge={
         performers.length === 0 ? (

@@ -16,6 +16,7 @@ import { openPanel } from '@/features/panel/panel-navigation';
 import type { Business } from '@/services/api/generated';
 import { useCurrentUser } from '@/services/session/session-store';
 import { spacing } from '@/theme/tokens';
+import { joinDetails } from '@/utils/join-details';
 
 export function BusinessCreated({
   business,
@@ -59,7 +60,10 @@ export function BusinessCreated({
             <BusinessCover business={business} style={styles.cover} />
             <ListRow
               title={business.name}
-              subtitle={`${t(`common.businessType.${business.type}`)} · ${business.district}`}
+              subtitle={joinDetails(
+                t(`common.businessType.${business.type}`),
+                business.district,
+              )}
             />
           </Card>
         </Animated.View>

@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { Stack, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -44,6 +44,7 @@ export function CreateBusinessScreen(): ReactNode {
         )
       }
     >
+      <Stack.Screen options={{ gestureEnabled: !hasPreviousStep }} />
       <StackHeader
         title={t('createBusiness.title')}
         progress={{ step: STEPS.indexOf(step) + 1, stepCount: STEPS.length }}

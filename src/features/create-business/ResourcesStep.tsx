@@ -1,13 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AddRow } from '@/components/AddRow';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { ResourceAvatar } from '@/features/catalog/ResourceAvatar';
+import { PresetButtons } from '@/components/PresetButtons';
+import { ResourceAvatar } from '@/components/ResourceAvatar';
 import { ResourceSheet } from '@/features/catalog/ResourceSheet';
-import { AddRow } from '@/features/hours/AddRow';
-import { PresetButtons } from '@/features/hours/PresetButtons';
-import { useListEditor } from '@/features/hours/use-list-editor';
+import { useListEditor } from '@/hooks/use-list-editor';
 import { createPitchPreset, type BusinessSetup } from './presets';
 
 interface ResourcesStepProps {

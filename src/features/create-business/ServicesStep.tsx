@@ -1,15 +1,16 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AddRow } from '@/components/AddRow';
 import { IconTile } from '@/components/IconTile';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
+import { PresetButtons } from '@/components/PresetButtons';
 import type { ServiceDetails } from '@/features/catalog/service-form';
 import { SERVICE_ICONS } from '@/features/catalog/service-icons';
 import { ServiceSheet } from '@/features/catalog/ServiceSheet';
-import { AddRow } from '@/features/hours/AddRow';
-import { PresetButtons } from '@/features/hours/PresetButtons';
-import { useListEditor } from '@/features/hours/use-list-editor';
+import { useListEditor } from '@/hooks/use-list-editor';
+import { joinDetails } from '@/utils/join-details';
 import { formatPrice } from '@/utils/money';
 import { listServicePresets, type BusinessSetup } from './presets';
 
@@ -38,7 +39,10 @@ export function ServicesStep({
             key={index}
             leading={<IconTile icon={SERVICE_ICONS[type]} />}
             title={name}
-            subtitle={`${t('common.duration', { minutes: durationMin })} · ${formatPrice(priceKurus)}`}
+            subtitle={joinDetails(
+              t('common.duration', { minutes: durationMin }),
+              formatPrice(priceKurus),
+            )}
             onPress={() => startEditing(index)}
           />
         ))}

@@ -32,7 +32,7 @@ export function BlockCustomerRow({
     requestConfirmation({
       title: t('customers.blockTitle'),
       message: t('customers.blockMessage', {
-        name: formatCustomerName(customer),
+        name: formatCustomerName(customer.name, customer.phone),
       }),
       confirmLabel: t('customers.blockConfirm'),
       isDestructive: true,

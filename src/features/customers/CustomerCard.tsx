@@ -32,7 +32,7 @@ export function CustomerCard({ customer }: { customer: Customer }): ReactNode {
               numberOfLines={2}
               style={styles.name}
             >
-              {formatCustomerName(customer)}
+              {formatCustomerName(customer.name)}
             </AppText>
             {totalSpentKurus > 0 && (
               <AppText variant="label" isNumeric>
@@ -42,7 +42,7 @@ export function CustomerCard({ customer }: { customer: Customer }): ReactNode {
           </Row>
           <View style={styles.details}>
             <AppText variant="bodySmall" color="muted">
-              {formatCustomerPhone(customer)}
+              {formatCustomerPhone(customer.phone)}
             </AppText>
             <AppText variant="caption" color="muted">
               {t('customers.visitCount', { count: visitCount })}

@@ -38,6 +38,7 @@ export function CustomerProfile({
         customerId: id,
         customerName: name,
         customerPhone: phone ?? '',
+        isCustomerBlocked: String(isBlocked),
       },
     });
 
@@ -50,10 +51,10 @@ export function CustomerProfile({
             role="heading"
             variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
           >
-            {formatCustomerName(customer)}
+            {formatCustomerName(name)}
           </AppText>
           <AppText variant="bodySmall" color="secondary" selectable>
-            {formatCustomerPhone(customer)}
+            {formatCustomerPhone(phone)}
           </AppText>
           {lastVisitDate && (
             <AppText variant="caption" color="muted">

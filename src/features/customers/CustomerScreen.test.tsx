@@ -48,6 +48,7 @@ test('a new booking starts with this customer', async () => {
       customerId: 'customer-1',
       customerName: 'Burak Işık',
       customerPhone: '+905321112233',
+      isCustomerBlocked: 'false',
     },
   });
 });

@@ -11,7 +11,7 @@ export function ExportCustomersButton(): ReactNode {
   const { t } = useTranslation();
   const { path } = usePanel();
   const csvExport = useCsvExport(
-    t('customers.exportFileName', { date: getToday() }),
+    () => t('customers.exportFileName', { date: getToday() }),
     (options) => exportCustomers({ ...options, path }),
   );
   return (

@@ -14,6 +14,7 @@ import { usePanel } from '@/features/panel/panel-context';
 import type { PanelBooking } from '@/services/api/generated';
 import { spacing } from '@/theme/tokens';
 import { formatDate, formatTime, getLocalDate } from '@/utils/dates';
+import { joinDetails } from '@/utils/join-details';
 import { formatPrice } from '@/utils/money';
 
 /** One booking of a customer's history. It opens in the agenda for members who can see that. */
@@ -35,7 +36,10 @@ export function HistoryCard({ booking }: { booking: PanelBooking }): ReactNode {
     >
       <View style={styles.heading}>
         <AppText variant="label">
-          {`${formatDate(getLocalDate(start), 'withYear')} · ${formatTime(start)}`}
+          {joinDetails(
+            formatDate(getLocalDate(start), 'withYear'),
+            formatTime(start),
+          )}
         </AppText>
         <Badge
           tone={STATUS_APPEARANCES[status].tone}
@@ -44,7 +48,7 @@ export function HistoryCard({ booking }: { booking: PanelBooking }): ReactNode {
       </View>
       <Row>
         <AppText variant="bodySmall" color="muted" style={styles.services}>
-          {`${formatServiceNames(booking)} · ${booking.resourceName}`}
+          {joinDetails(formatServiceNames(booking), booking.resourceName)}
         </AppText>
         <AppText
           variant="label"

@@ -1,12 +1,14 @@
 import { i18n } from '@/i18n';
-import type { Customer } from '@/services/api/generated';
 import { formatPhone } from '@/utils/phone';
 
-/** Walk-ins and deleted accounts have no name. */
-export function formatCustomerName({ name }: Customer): string {
-  return name || i18n.t('customers.unnamed');
+/** Walk-ins and deleted accounts have no name. Omit `phone` where it is shown beside the name. */
+export function formatCustomerName(
+  name: string,
+  phone?: string | null,
+): string {
+  return name || (phone ? formatPhone(phone) : i18n.t('customers.unnamed'));
 }
 
-export function formatCustomerPhone({ phone }: Customer): string {
+export function formatCustomerPhone(phone: string | null): string {
   return phone ? formatPhone(phone) : i18n.t('customers.noPhone');
 }

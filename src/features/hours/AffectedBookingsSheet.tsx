@@ -8,11 +8,13 @@ import { Callout } from '@/components/Callout';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
+import { formatCustomerName } from '@/features/customers/format';
 import type {
   AffectedBooking,
   CreateClosureData,
 } from '@/services/api/generated';
 import { formatDateTime } from '@/utils/dates';
+import { joinDetails } from '@/utils/join-details';
 
 export type AffectedBookingsQuery = CreateClosureData['query'];
 
@@ -63,13 +65,16 @@ export function AffectedBookingsSheet({
       />
       <ListGroup>
         {bookings.slice(0, MAX_ROW_COUNT).map((booking) => {
-          const name = booking.customerName || t('hours.affected.walkIn');
+          const name = formatCustomerName(booking.customerName);
           return (
             <ListRow
               key={booking.id}
               leading={<Avatar name={name} size={40} tone="neutral" />}
               title={name}
-              subtitle={`${formatDateTime(booking.start, 'medium')} · ${booking.resourceName}`}
+              subtitle={joinDetails(
+                formatDateTime(booking.start, 'medium'),
+                booking.resourceName,
+              )}
             />
           );
         })}

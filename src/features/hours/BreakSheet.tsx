@@ -3,12 +3,12 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EditorActions } from '@/components/EditorActions';
 import { FormTextField } from '@/components/FormTextField';
+import { PresetButtons } from '@/components/PresetButtons';
 import { Sheet } from '@/components/Sheet';
 import { usePanel } from '@/features/panel/panel-context';
 import type { RecurringBreak } from '@/services/api/generated';
 import { createTextValidator, makeOptional } from '@/utils/validation';
 import { DAILY_MIDDAY_PERIOD, listBreakPresets } from './break-presets';
-import { PresetButtons } from './PresetButtons';
 import { validateWeekdays } from './weekly-period';
 import { WeeklyPeriodFields } from './WeeklyPeriodFields';
 

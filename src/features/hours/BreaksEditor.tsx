@@ -1,16 +1,16 @@
 import Coffee from 'lucide-react-native/icons/coffee';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AddRow } from '@/components/AddRow';
 import { AppText } from '@/components/AppText';
 import { IconTile } from '@/components/IconTile';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { usePanel } from '@/features/panel/panel-context';
+import { useListEditor } from '@/hooks/use-list-editor';
 import type { RecurringBreak } from '@/services/api/generated';
-import { AddRow } from './AddRow';
 import { BreakSheet } from './BreakSheet';
-import { useListEditor } from './use-list-editor';
 import { formatWeeklyPeriod } from './weekly-period';
 
 interface BreaksEditorProps {

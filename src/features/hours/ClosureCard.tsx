@@ -20,6 +20,7 @@ import {
   formatDateTime,
   formatTime,
 } from '@/utils/dates';
+import { joinDetails } from '@/utils/join-details';
 
 function formatPeriod({ start, end, startDate, endDate }: Closure): string {
   if (!startDate || !endDate)
@@ -42,7 +43,7 @@ export function ClosureCard({ closure }: { closure: Closure }): ReactNode {
   const confirmDelete = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({
       title: t('hours.closures.deleteTitle'),
-      message: `${period} · ${scope}`,
+      message: joinDetails(period, scope),
       confirmLabel: t('hours.closures.deleteConfirm'),
     });
     if (isConfirmed)
@@ -60,7 +61,7 @@ export function ClosureCard({ closure }: { closure: Closure }): ReactNode {
           )
         }
         title={period}
-        subtitle={[scope, closure.reason].filter(Boolean).join(' · ')}
+        subtitle={joinDetails(scope, closure.reason)}
         trailing={
           <IconButton
             icon={Trash}

@@ -2,29 +2,29 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/Chip';
+import { ChipField } from '@/components/ChipField';
 import { EditorActions } from '@/components/EditorActions';
 import { FormTextField } from '@/components/FormTextField';
 import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/toast-store';
 import { usePanel } from '@/features/panel/panel-context';
-import type { Resource } from '@/services/api/generated';
+import type { Catalog } from '@/services/api/generated';
 import { createClosureMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { addDays, getToday } from '@/utils/dates';
 import { createTextValidator, makeOptional } from '@/utils/validation';
-import { ChipField } from './ChipField';
 import { toClosureBody, type ClosureValues } from './closure-form';
 import { ClosurePeriodFields } from './ClosurePeriodFields';
 import { useAffectedBookings } from './use-affected-bookings';
 
 interface ClosureSheetProps {
-  resources: Resource[];
+  catalog: Catalog;
   onClose(): void;
 }
 
 const validateReason = makeOptional(createTextValidator(100));
 
 export function ClosureSheet({
-  resources,
+  catalog: { resources, weeklyHours },
   onClose,
 }: ClosureSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -48,7 +48,7 @@ export function ClosureSheet({
     },
   });
   const submit = handleSubmit((values) =>
-    createClosure.mutate({ path, body: toClosureBody(values) }),
+    createClosure.mutate({ path, body: toClosureBody(values, weeklyHours) }),
   );
   const scopes = [
     { id: null, name: t('hours.closures.wholeBusiness') },
@@ -64,7 +64,7 @@ export function ClosureSheet({
         <EditorActions onSave={submit} isSaving={createClosure.isPending} />
       }
     >
-      <ClosurePeriodFields control={control} />
+      <ClosurePeriodFields control={control} weeklyHours={weeklyHours} />
       <ChipField label={t('hours.closures.scope')}>
         {scopes.map(({ id, name }) => (
           <Chip

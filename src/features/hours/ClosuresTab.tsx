@@ -7,20 +7,17 @@ import { EmptyState } from '@/components/EmptyState';
 import { Fab, FAB_CLEARANCE } from '@/components/Fab';
 import { QueryContent } from '@/components/QueryContent';
 import { ScrollContent } from '@/components/ScrollContent';
+import { useCatalogQuery } from '@/features/catalog/use-catalog-query';
 import { usePanel } from '@/features/panel/panel-context';
-import type { Resource } from '@/services/api/generated';
 import { listClosuresOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { ClosureCard } from './ClosureCard';
 import { ClosureSheet } from './ClosureSheet';
 
-export function ClosuresTab({
-  resources,
-}: {
-  resources: Resource[];
-}): ReactNode {
+export function ClosuresTab(): ReactNode {
   const { t } = useTranslation();
   const { path } = usePanel();
   const closuresQuery = useQuery(listClosuresOptions({ path }));
+  const catalog = useCatalogQuery().data;
   const [isAdding, setIsAdding] = useState(false);
   const addAction = {
     label: t('hours.closures.add'),
@@ -57,11 +54,8 @@ export function ClosuresTab({
         </QueryContent>
       </ScrollContent>
       {Boolean(closuresQuery.data?.items.length) && <Fab {...addAction} />}
-      {isAdding && (
-        <ClosureSheet
-          resources={resources}
-          onClose={() => setIsAdding(false)}
-        />
+      {isAdding && catalog && (
+        <ClosureSheet catalog={catalog} onClose={() => setIsAdding(false)} />
       )}
     </>
   );

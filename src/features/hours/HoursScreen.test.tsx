@@ -135,6 +135,26 @@ test("one barber's closed time can run past midnight", async () => {
   });
 });
 
+test('a closed time after midnight is in the night of its date', async () => {
+  const weeklyHours = [{ day: 2, open: '10:00', close: '02:00' }];
+  const requests = renderHours({
+    [`GET ${PANEL_PATH}/catalog`]: { ...CATALOG, weeklyHours },
+  });
+  await openClosureSheet();
+
+  await pressControl('Time range', 'tab');
+  await pickHour('From: 12:00', '01');
+  await pickHour('Until: 14:00', '02');
+  await screen.findByText('Wednesday, January 13, 01:00 · Tuesday night');
+  await pressControl('Save');
+
+  await screen.findByText('Closed to bookings');
+  expect(listWrites(requests)[0].body).toMatchObject({
+    start: '2027-01-12T22:00:00.000Z',
+    end: '2027-01-12T23:00:00.000Z',
+  });
+});
+
 test('refuses a closed time that has already ended', async () => {
   renderHours();
   await openClosureSheet();

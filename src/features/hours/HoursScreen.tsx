@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,11 +8,9 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { StackHeader } from '@/components/StackHeader';
 import { showToast } from '@/components/toast-store';
+import { useCatalogQuery } from '@/features/catalog/use-catalog-query';
 import { usePanel } from '@/features/panel/panel-context';
-import {
-  getCatalogOptions,
-  setBusinessHoursMutation,
-} from '@/services/api/generated/@tanstack/react-query.gen';
+import { setBusinessHoursMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { checkWeeklyHours } from './check-weekly-hours';
 import { ClosuresTab } from './ClosuresTab';
 import { useStyles } from './HoursScreen.styles';
@@ -30,7 +27,7 @@ export function HoursScreen(): ReactNode {
   const { t } = useTranslation();
   const { path, businessName, businessType } = usePanel();
   const [tab, setTab] = useState<HoursTab>('weekly');
-  const catalogQuery = useQuery(getCatalogOptions({ path }));
+  const catalogQuery = useCatalogQuery();
   const draft = useDraft(catalogQuery.data?.weeklyHours);
   const weeklyHours = draft.value ?? [];
   const saveHours = useAffectedBookings({
@@ -78,9 +75,7 @@ export function HoursScreen(): ReactNode {
           </QueryContent>
         </ScrollContent>
       )}
-      {tab === 'closures' && (
-        <ClosuresTab resources={catalogQuery.data?.resources ?? []} />
-      )}
+      {tab === 'closures' && <ClosuresTab />}
       {tab === 'resources' && (
         <ScrollContent onRefresh={catalogQuery.refetch}>
           <QueryContent query={catalogQuery}>

@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { ResourceAvatar } from '@/features/catalog/ResourceAvatar';
+import { ResourceAvatar } from '@/components/ResourceAvatar';
 import { usePanel } from '@/features/panel/panel-context';
 import type { Resource } from '@/services/api/generated';
 import { formatWeekdays } from './weekly-period';

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
@@ -10,11 +9,9 @@ import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { StackHeader } from '@/components/StackHeader';
 import { showToast } from '@/components/toast-store';
+import { useCatalogQuery } from '@/features/catalog/use-catalog-query';
 import { usePanel } from '@/features/panel/panel-context';
-import {
-  getCatalogOptions,
-  setResourceHoursMutation,
-} from '@/services/api/generated/@tanstack/react-query.gen';
+import { setResourceHoursMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { navigateBack } from '@/utils/navigation';
 import { checkWeeklyHours } from './check-weekly-hours';
 import { ResourceHoursEditor, type ResourceHours } from './ResourceHoursEditor';
@@ -25,7 +22,7 @@ export function ResourceHoursScreen(): ReactNode {
   const { t } = useTranslation();
   const { path } = usePanel();
   const { resourceId } = useLocalSearchParams<{ resourceId: string }>();
-  const catalogQuery = useQuery(getCatalogOptions({ path }));
+  const catalogQuery = useCatalogQuery();
   const resource = catalogQuery.data?.resources.find(
     ({ id }) => id === resourceId,
   );

@@ -1,4 +1,5 @@
 import type { DayHours } from '@/services/api/generated';
+import { addDays, getWeekday } from '@/utils/dates';
 
 export function endsNextDay(startTime: string, endTime: string): boolean {
   return endTime <= startTime;
@@ -27,4 +28,24 @@ export function listOverlappingDays(week: DayHours[]): number[] {
       return next && endsNextDay(open, close) && close > next.open;
     })
     .map(({ day }) => day);
+}
+
+function toMinuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+/**
+ * The calendar date of an HH:mm time on a business date. When the opening runs
+ * past midnight, a time nearer to its close than to its open is on the next day.
+ */
+export function getCalendarDate(
+  week: DayHours[],
+  businessDate: string,
+  time: string,
+): string {
+  const hours = week.find(({ day }) => day === getWeekday(businessDate));
+  if (!hours || !endsNextDay(hours.open, hours.close)) return businessDate;
+  const midpointMin =
+    (toMinuteOfDay(hours.close) + toMinuteOfDay(hours.open)) / 2;
+  return addDays(businessDate, toMinuteOfDay(time) < midpointMin ? 1 : 0);
 }

@@ -1,5 +1,6 @@
 import { i18n } from '@/i18n';
 import { formatWeekday, WEEKDAYS } from '@/utils/dates';
+import { joinDetails } from '@/utils/join-details';
 
 /** The recurring time of a break or a price rule. */
 export interface WeeklyPeriod {
@@ -34,7 +35,10 @@ export function formatClockRange(startTime: string, endTime: string): string {
 }
 
 export function formatWeeklyPeriod(period: WeeklyPeriod): string {
-  return `${formatWeekdays(period.weekdays)} · ${formatClockRange(period.startTime, period.endTime)}`;
+  return joinDetails(
+    formatWeekdays(period.weekdays),
+    formatClockRange(period.startTime, period.endTime),
+  );
 }
 
 export function validateWeekdays({

@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { ListRow } from '@/components/ListRow';
+import { formatCustomerName } from '@/features/customers/format';
 import type { PanelBooking } from '@/services/api/generated';
-import { formatCustomerName, formatStart } from './labels';
+import { formatRelativeDateTime } from '@/utils/dates';
+import { joinDetails } from '@/utils/join-details';
 
 /** The booking as it is before a sheet changes it. */
 export function BookingRow({ booking }: { booking: PanelBooking }): ReactNode {
@@ -11,7 +13,10 @@ export function BookingRow({ booking }: { booking: PanelBooking }): ReactNode {
     <ListRow
       leading={<Avatar name={booking.customerName} />}
       title={formatCustomerName(booking.customerName, booking.customerPhone)}
-      subtitle={`${formatStart(booking.start)} · ${booking.resourceName}`}
+      subtitle={joinDetails(
+        formatRelativeDateTime(booking.start),
+        booking.resourceName,
+      )}
       style={styles.row}
     />
   );

@@ -7,9 +7,9 @@ import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { StackHeader } from '@/components/StackHeader';
+import { useCatalogQuery } from '@/features/catalog/use-catalog-query';
 import { usePanel } from '@/features/panel/panel-context';
 import type { Catalog } from '@/services/api/generated';
-import { useCatalogQuery } from './queries';
 import { listOfferedServices } from './selection';
 
 interface CatalogGateProps {

@@ -2,8 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/Avatar';
 import { ListRow, type ListRowProps } from '@/components/ListRow';
+import {
+  formatCustomerName,
+  formatCustomerPhone,
+} from '@/features/customers/format';
 import type { CustomerSuggestion } from '@/services/api/generated';
-import { formatPhone } from '@/utils/phone';
+import { joinDetails } from '@/utils/join-details';
 
 interface CustomerRowProps extends Pick<ListRowProps, 'trailing' | 'onPress'> {
   customer: CustomerSuggestion;
@@ -14,20 +18,16 @@ export function CustomerRow({
   ...props
 }: CustomerRowProps): ReactNode {
   const { t } = useTranslation();
-  const phoneText = phone
-    ? formatPhone(phone)
-    : t('manualBooking.customer.noPhone');
   return (
     <ListRow
       leading={
         <Avatar name={name} size={40} tone={isBlocked ? 'red' : 'accent'} />
       }
-      title={name || t('manualBooking.customer.unnamed')}
-      subtitle={
-        isBlocked
-          ? `${phoneText} · ${t('manualBooking.customer.blocked')}`
-          : phoneText
-      }
+      title={formatCustomerName(name)}
+      subtitle={joinDetails(
+        formatCustomerPhone(phone),
+        isBlocked && t('customers.blocked'),
+      )}
       {...props}
     />
   );

@@ -9,6 +9,7 @@ import { ListSkeleton } from '@/components/ListSkeleton';
 import { QueryContent } from '@/components/QueryContent';
 import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/toast-store';
+import { useCatalogQuery } from '@/features/catalog/use-catalog-query';
 import type {
   BookedService,
   Catalog,
@@ -17,7 +18,7 @@ import type {
 import { formatAmount, formatPrice, parsePrice } from '@/utils/money';
 import { validatePrice } from '@/utils/validation';
 import { BookingRow } from './BookingRow';
-import { useCatalogQuery, useQuoteQuery } from './queries';
+import { useQuoteQuery } from './queries';
 import { QuoteNotice } from './QuoteNotice';
 import { ServiceChoices } from './ServiceChoices';
 import { useBookingUpdate } from './use-booking-update';

@@ -9,20 +9,20 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { Catalog } from '@/services/api/generated';
 import type { BookingTime } from './booking-time';
 import { CustomerSelector } from './CustomerSelector';
-import { formatQuoteSummary } from './labels';
+import { formatQuoteSummary } from './format';
 import { useQuoteQuery, useSlotsQuery } from './queries';
 import { QuoteNotice } from './QuoteNotice';
 import { ResourceSelector } from './ResourceSelector';
 import { resolveSelection, type SelectionChoice } from './selection';
 import { ServiceSelector } from './ServiceSelector';
-import { SlotPicker } from './SlotPicker';
+import { PanelSlotPicker } from './PanelSlotPicker';
 import { SubmitBar } from './SubmitBar';
 import { useBookingCreation } from './use-booking-creation';
-import { useCustomerInput, type CustomerBody } from './use-customer-input';
+import { useCustomerInput, type InitialCustomer } from './use-customer-input';
 
 interface ManualBookingFormProps {
   catalog: Catalog;
-  initialCustomer: CustomerBody;
+  initialCustomer: InitialCustomer;
   initialChoice: SelectionChoice;
   initialTime: BookingTime;
 }
@@ -36,10 +36,13 @@ export function ManualBookingForm({
   const { t } = useTranslation();
   const { businessName, businessType } = usePanel();
   const customer = useCustomerInput(initialCustomer);
-  const [choice, setChoice] = useState(initialChoice);
-  const [time, setTime] = useState(initialTime);
+  const [editedChoice, setChoice] = useState<SelectionChoice>();
+  const [editedTime, setTime] = useState<BookingTime>();
+  const choice = editedChoice ?? initialChoice;
+  const time = editedTime ?? initialTime;
   const { createBooking, isCreating, isCreated } = useBookingCreation();
-  useDiscardGuard(customer.isDirty && !isCreated);
+  const isDirty = customer.isDirty || Boolean(editedChoice ?? editedTime);
+  useDiscardGuard(isDirty && !isCreated);
 
   const { date, start } = time;
   const selection = resolveSelection(catalog, choice, customer.knownCustomer);
@@ -122,7 +125,11 @@ export function ManualBookingForm({
           onChange={(resourceId) => setChoice({ ...choice, resourceId })}
         />
         {serviceIds.length > 0 && (
-          <SlotPicker time={time} slotsQuery={slotsQuery} onChange={setTime} />
+          <PanelSlotPicker
+            time={time}
+            slotsQuery={slotsQuery}
+            onChange={setTime}
+          />
         )}
       </ScrollContent>
     </Screen>

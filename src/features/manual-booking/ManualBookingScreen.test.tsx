@@ -1,4 +1,11 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
+import {
+  AGENDA_ROUTE,
+  createAgendaReply,
+  toInstant,
+} from '@test/agenda-factories';
+import { pickHour } from '@test/editor-steps';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createErrorReply, mockApi } from '@test/api-mock';
 import {
@@ -147,11 +154,11 @@ test.each([
 });
 
 test('warnings are ignored only after a confirmation', async () => {
-  const refusal = createErrorReply(409, 'booking_has_warnings', {
+  const errorReply = createErrorReply(409, 'booking_has_warnings', {
     warnings: ['over_customer_limit'],
   });
   const requests = renderForm({
-    [CREATE]: ({ body }) => (body.ignoreWarnings ? {} : refusal),
+    [CREATE]: ({ body }) => (body.ignoreWarnings ? {} : errorReply),
   });
 
   await pressWhenEnabled('button', 'Save');
@@ -196,4 +203,91 @@ test('a catalog without services leads to the catalog screen', async () => {
   await pressWhenEnabled('button', 'Open catalog');
 
   expect(router.push).toHaveBeenCalledWith('/catalog');
+});
+
+describe('on Saturday at 01:00, with Friday open until 02:00', () => {
+  const FRIDAY = '2027-01-15';
+  const SATURDAY = '2027-01-16';
+
+  function renderNightForm(params) {
+    Date.now.mockReturnValue(Date.parse(toInstant('01:00', SATURDAY)));
+    const opening = {
+      start: toInstant('10:00', FRIDAY),
+      end: toInstant('02:00', SATURDAY),
+    };
+    const slots = [
+      createSlot(toInstant('22:00', FRIDAY), { isPast: true }),
+      createSlot(toInstant('01:30', SATURDAY)),
+    ];
+    return renderForm(
+      {
+        [AGENDA_ROUTE]: createAgendaReply({ [FRIDAY]: { opening } }),
+        [`GET ${PANEL_PATH}/catalog`]: {
+          ...CATALOG,
+          weeklyHours: [{ day: 5, open: '10:00', close: '02:00' }],
+        },
+        [`GET ${PANEL_PATH}/slots`]: ({ query: { date } }) => ({
+          date,
+          slots: date === FRIDAY ? slots : [],
+        }),
+      },
+      { resourceId: 'emre', ...params },
+    );
+  }
+
+  test("a link without a date opens the rest of Friday's slots", async () => {
+    renderNightForm();
+
+    await screen.findByRole('radio', { name: /01:30/ });
+
+    expect(screen.queryByRole('radio', { name: /22:00/ })).toBeNull();
+  });
+
+  test('Friday offers "Now"', async () => {
+    const requests = renderNightForm({ date: FRIDAY });
+
+    await pressWhenEnabled('button', 'Now');
+    await saveBooking();
+
+    expect(listBodies(requests, CREATE)[0].start).toBe(
+      '2027-01-15T22:00:00.000Z',
+    );
+  });
+
+  test('the other time 02:00 on Friday is on Saturday', async () => {
+    const requests = renderNightForm({ date: FRIDAY });
+
+    await pickHour('Other time', '02');
+    await saveBooking();
+
+    expect(listBodies(requests, CREATE)[0].start).toBe(
+      '2027-01-15T23:00:00.000Z',
+    );
+  });
+});
+
+test("a link's blocked customer is labelled", async () => {
+  renderForm(
+    {},
+    {
+      customerId: 'customer-1',
+      customerName: 'Can Öz',
+      isCustomerBlocked: 'true',
+    },
+  );
+
+  expect(await screen.findByText('No phone · Blocked')).toBeOnTheScreen();
+});
+
+test('a chosen time guards against leaving the form', async () => {
+  renderForm();
+  await screen.findByText('₺250');
+  expect(usePreventRemove).toHaveBeenLastCalledWith(
+    false,
+    expect.any(Function),
+  );
+
+  await pressWhenEnabled('radio', '11:00');
+
+  expect(usePreventRemove).toHaveBeenLastCalledWith(true, expect.any(Function));
 });

@@ -1,3 +1,4 @@
+import { pressControl } from '@test/editor-steps';
 import { screen } from '@testing-library/react-native';
 import { createErrorReply, mockApi } from '@test/api-mock';
 import {
@@ -17,9 +18,16 @@ const UPDATE = `PATCH ${PANEL_PATH}/bookings/booking-1`;
 
 function renderSheet(replies = {}) {
   const requests = mockApi({ ...FORM_REPLIES, [UPDATE]: BOOKING, ...replies });
-  renderScreen(<MoveBookingSheet booking={BOOKING} onClose={jest.fn()} />, {
-    membership: OWNER_MEMBERSHIP,
-  });
+  renderScreen(
+    <MoveBookingSheet
+      booking={BOOKING}
+      onMoved={jest.fn()}
+      onClose={jest.fn()}
+    />,
+    {
+      membership: OWNER_MEMBERSHIP,
+    },
+  );
   return requests;
 }
 
@@ -56,10 +64,12 @@ test('a changed price is shown before moving', async () => {
 });
 
 test('a price that changes after the quote is saved once confirmed', async () => {
-  const refusal = createErrorReply(409, 'price_changed', { totalKurus: 30000 });
+  const errorReply = createErrorReply(409, 'price_changed', {
+    totalKurus: 30000,
+  });
   const requests = renderSheet({
     [UPDATE]: ({ body }) =>
-      body.expectedTotalKurus === 30000 ? BOOKING : refusal,
+      body.expectedTotalKurus === 30000 ? BOOKING : errorReply,
   });
 
   await pressWhenEnabled('radio', '11:00');
@@ -72,4 +82,13 @@ test('a price that changes after the quote is saved once confirmed', async () =>
     resourceId: 'hakan',
     expectedTotalKurus: 30000,
   });
+});
+
+test('asks before a chosen time is discarded', async () => {
+  renderSheet();
+  await pressWhenEnabled('radio', '11:00');
+
+  await pressControl('Close');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });

@@ -6,25 +6,28 @@ import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/toast-store';
+import { useCatalogQuery } from '@/features/catalog/use-catalog-query';
 import type { PanelBooking } from '@/services/api/generated';
 import type { BookingTime } from './booking-time';
 import { BookingRow } from './BookingRow';
 import { formatPriceChange } from './confirmations';
-import { formatQuoteSummary } from './labels';
-import { useCatalogQuery, useQuoteQuery, useSlotsQuery } from './queries';
+import { formatQuoteSummary } from './format';
+import { useQuoteQuery, useSlotsQuery } from './queries';
 import { QuoteNotice } from './QuoteNotice';
 import { listQualifiedResources } from './selection';
-import { SlotPicker } from './SlotPicker';
+import { PanelSlotPicker } from './PanelSlotPicker';
 import { SubmitBar } from './SubmitBar';
 import { useBookingUpdate } from './use-booking-update';
 
 interface MoveBookingSheetProps {
   booking: PanelBooking;
+  onMoved(): void;
   onClose(): void;
 }
 
 export function MoveBookingSheet({
   booking,
+  onMoved,
   onClose,
 }: MoveBookingSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -60,12 +63,13 @@ export function MoveBookingSheet({
     };
     if (!(await updateBooking(booking, changes))) return;
     showToast(t('manualBooking.move.done'));
-    onClose();
+    onMoved();
   };
 
   return (
     <Sheet
       title={t('manualBooking.move.title')}
+      hasUnsavedChanges={isChanged}
       onClose={onClose}
       footer={
         <>
@@ -105,7 +109,7 @@ export function MoveBookingSheet({
           ))}
         </ChipRow>
       )}
-      <SlotPicker time={time} slotsQuery={slotsQuery} onChange={setTime} />
+      <PanelSlotPicker time={time} slotsQuery={slotsQuery} onChange={setTime} />
     </Sheet>
   );
 }

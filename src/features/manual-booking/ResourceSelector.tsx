@@ -1,12 +1,12 @@
-import LandPlot from 'lucide-react-native/icons/land-plot';
+import Goal from 'lucide-react-native/icons/goal';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '@/components/Avatar';
 import { ChoiceRow } from '@/components/ChoiceRow';
 import { IconTile } from '@/components/IconTile';
 import { ListGroup } from '@/components/ListGroup';
+import { ResourceAvatar } from '@/components/ResourceAvatar';
 import { Sheet } from '@/components/Sheet';
 import { usePanel } from '@/features/panel/panel-context';
 import type { Resource } from '@/services/api/generated';
@@ -41,7 +41,7 @@ export function ResourceSelector({
   return (
     <>
       <SelectorCard
-        icon={isPitch ? LandPlot : UserRound}
+        icon={isPitch ? Goal : UserRound}
         label={label}
         value={selectedResource?.name ?? anyLabel}
         onPress={() => setIsOpen(true)}
@@ -63,11 +63,10 @@ export function ResourceSelector({
                 key={id}
                 role="radio"
                 leading={
-                  isPitch ? (
-                    <IconTile icon={LandPlot} />
-                  ) : (
-                    <Avatar name={name} size={40} />
-                  )
+                  <ResourceAvatar
+                    resource={{ name }}
+                    businessType={businessType}
+                  />
                 }
                 title={name}
                 isChecked={id === selectedResource?.id}

@@ -4,6 +4,7 @@ import { ChoiceRow } from '@/components/ChoiceRow';
 import { ListGroup } from '@/components/ListGroup';
 import { usePanel } from '@/features/panel/panel-context';
 import type { BookedService } from '@/services/api/generated';
+import { joinDetails } from '@/utils/join-details';
 import { formatPrice } from '@/utils/money';
 import { toggleItem } from '@/utils/toggle-item';
 
@@ -28,7 +29,10 @@ export function ServiceChoices({
           key={id}
           role={isSingleChoice ? 'radio' : 'checkbox'}
           title={name}
-          subtitle={`${t('common.duration', { minutes: durationMin })} · ${formatPrice(priceKurus)}`}
+          subtitle={joinDetails(
+            t('common.duration', { minutes: durationMin }),
+            formatPrice(priceKurus),
+          )}
           isChecked={selectedIds.includes(id)}
           onPress={() =>
             onChange(isSingleChoice ? [id] : toggleItem(selectedIds, id))

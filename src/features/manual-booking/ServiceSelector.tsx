@@ -1,11 +1,11 @@
-import Scissors from 'lucide-react-native/icons/scissors';
-import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { Sheet } from '@/components/Sheet';
+import { SERVICE_ICONS } from '@/features/catalog/service-icons';
 import type { Catalog } from '@/services/api/generated';
+import { joinDetails } from '@/utils/join-details';
 import { listOfferedServices, type Selection } from './selection';
 import { SelectorCard } from './SelectorCard';
 import { ServiceChoices } from './ServiceChoices';
@@ -34,14 +34,14 @@ export function ServiceSelector({
   return (
     <>
       <SelectorCard
-        icon={isPitch ? Timer : Scissors}
+        icon={SERVICE_ICONS[catalog.businessType]}
         label={label}
         value={
           services.map(({ name }) => name).join(', ') || t('common.select')
         }
         detail={
           minutes > 0
-            ? `${label} · ${t('common.duration', { minutes })}`
+            ? joinDetails(label, t('common.duration', { minutes }))
             : undefined
         }
         onPress={() => setIsOpen(true)}

@@ -1,5 +1,10 @@
-import type { PanelSlot } from '@/services/api/generated';
-import { addDays, getLocalDate, getToday, toInstant } from '@/utils/dates';
+import {
+  addDays,
+  DAY_MS,
+  getLocalDate,
+  isValidDate,
+  MINUTE_MS,
+} from '@/utils/dates';
 
 export interface BookingTime {
   /** The business date whose grid is shown. */
@@ -8,28 +13,15 @@ export interface BookingTime {
 }
 
 const STRIP_DAY_COUNT = 14;
-const NOW_STEP_MS = 5 * 60_000;
+const NOW_STEP_MS = 5 * MINUTE_MS;
 
-/** The two-week page of dates, counted from today, that contains `date`. */
-export function listStripDates(date: string): string[] {
-  const today = getToday();
-  const dayOffset = (Date.parse(date) - Date.parse(today)) / 86_400_000;
+/** The two-week page of dates, counted from `currentDate`, that contains `date`. */
+export function listStripDates(date: string, currentDate: string): string[] {
+  const dayOffset = (Date.parse(date) - Date.parse(currentDate)) / DAY_MS;
   const firstOffset = Math.floor(dayOffset / STRIP_DAY_COUNT) * STRIP_DAY_COUNT;
   return Array.from({ length: STRIP_DAY_COUNT }, (_, index) =>
-    addDays(today, firstOffset + index),
+    addDays(currentDate, firstOffset + index),
   );
-}
-
-/** The instant of an HH:mm time on a business date. It is on the next day when `slots` run that far past midnight. */
-export function toBusinessInstant(
-  date: string,
-  time: string,
-  slots: Pick<PanelSlot, 'end'>[],
-): string {
-  const nextDayInstant = toInstant(addDays(date, 1), time);
-  return slots.some(({ end }) => nextDayInstant < end)
-    ? nextDayInstant
-    : toInstant(date, time);
 }
 
 /** The current instant, rounded down to five minutes. */
@@ -40,15 +32,14 @@ export function getCurrentStart(): string {
 }
 
 /** Reads a link's `date` and `start`, ignoring a malformed one. */
-export function parseBookingTime(dateText = '', startText = ''): BookingTime {
-  const startMs = Date.parse(startText);
+export function parseBookingTime(
+  link: Partial<BookingTime>,
+  currentDate: string,
+): BookingTime {
+  const startMs = Date.parse(link.start ?? '');
   const start = Number.isNaN(startMs)
     ? undefined
     : new Date(startMs).toISOString();
-  const isValidDate =
-    /^\d{4}-\d\d-\d\d$/.test(dateText) && addDays(dateText, 0) === dateText;
-  return {
-    date: isValidDate ? dateText : getLocalDate(start ?? Date.now()),
-    start,
-  };
+  const defaultDate = start ? getLocalDate(start) : currentDate;
+  return { date: isValidDate(link.date) ? link.date : defaultDate, start };
 }

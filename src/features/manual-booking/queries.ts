@@ -1,8 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { usePanel } from '@/features/panel/panel-context';
-import type { Catalog, PanelSlotGrid, Quote } from '@/services/api/generated';
+import type { PanelSlotGrid, Quote } from '@/services/api/generated';
 import {
-  getCatalogOptions,
   getPanelQuoteOptions,
   getPanelSlotsOptions,
 } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -12,10 +11,6 @@ interface SelectionParams {
   resourceId: string | undefined;
   /** The booking that is being changed; its own time counts as free. */
   bookingId?: string;
-}
-
-export function useCatalogQuery(): UseQueryResult<Catalog, unknown> {
-  return useQuery(getCatalogOptions({ path: usePanel().path }));
 }
 
 /** Without `resourceId`, the grid covers every qualified resource. */

@@ -8,7 +8,7 @@ import type {
 import { updatePanelBookingMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { confirmPriceChange, confirmWarnings } from './confirmations';
 
-export type BookingChanges = UpdatePanelBookingData['body'];
+type BookingChanges = UpdatePanelBookingData['body'];
 
 interface BookingUpdate {
   /** Resolves with whether the changes were saved. A failure has then been shown. */

@@ -11,6 +11,8 @@ export type CustomerBody = Pick<
   'customerId' | 'customerName' | 'customerPhone'
 >;
 
+export type InitialCustomer = CustomerBody & { isCustomerBlocked?: boolean };
+
 export interface CustomerInput {
   form: UseFormReturn<{ name: string; phone: string }>;
   /** A record of the business, chosen in place of the form's fields. */
@@ -28,7 +30,8 @@ export function useCustomerInput({
   customerId,
   customerName = '',
   customerPhone,
-}: CustomerBody = {}): CustomerInput {
+  isCustomerBlocked = false,
+}: InitialCustomer = {}): CustomerInput {
   const form = useForm({
     defaultValues: {
       name: customerName,
@@ -41,7 +44,7 @@ export function useCustomerInput({
           id: customerId,
           name: customerName,
           phone: customerPhone || null,
-          isBlocked: false,
+          isBlocked: isCustomerBlocked,
           lastServiceIds: [],
           lastResourceId: null,
         }

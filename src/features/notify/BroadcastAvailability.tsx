@@ -8,10 +8,9 @@ import { formatRelativeDate, formatTime, getLocalDate } from '@/utils/dates';
 
 /** Says who would receive a broadcast, or why none can be sent now. */
 export function BroadcastAvailability({
-  status: { nextAllowedAt, recipientCount },
-}: {
-  status: BroadcastStatus;
-}): ReactNode {
+  nextAllowedAt,
+  recipientCount,
+}: Pick<BroadcastStatus, 'nextAllowedAt' | 'recipientCount'>): ReactNode {
   const { t } = useTranslation();
   if (nextAllowedAt) {
     return (

@@ -104,3 +104,12 @@ test('the draft stays when another member sent first', async () => {
     'Open until ten.',
   );
 });
+
+test('the form returns once the next possible time has passed', async () => {
+  Date.now.mockReturnValue(Date.parse(LIMITED_STATUS.nextAllowedAt));
+
+  renderNotify(LIMITED_STATUS);
+
+  expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+  expect(screen.queryByText(/Next one possible/)).toBeNull();
+});

@@ -12,6 +12,7 @@ import { StackHeader } from '@/components/StackHeader';
 import { showToast } from '@/components/toast-store';
 import { usePanel } from '@/features/panel/panel-context';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useNow } from '@/hooks/use-now';
 import {
   getBroadcastStatusOptions,
   sendBroadcastMutation,
@@ -44,7 +45,10 @@ export function NotifyScreen(): ReactNode {
   });
 
   const recipientCount = statusQuery.data?.recipientCount ?? 0;
-  const isAllowedNow = statusQuery.data?.nextAllowedAt === null;
+  const nowMs = useNow();
+  const nextAllowedAt = statusQuery.data?.nextAllowedAt;
+  const isLimited = nextAllowedAt && nowMs < Date.parse(nextAllowedAt);
+  const isAllowedNow = statusQuery.data !== undefined && !isLimited;
   // A draft stays on screen when another member sends the day's broadcast first.
   const isFormVisible = isAllowedNow || isDirty;
 
@@ -77,7 +81,10 @@ export function NotifyScreen(): ReactNode {
         <QueryContent query={statusQuery} skeleton={<NotifySkeleton />}>
           {(status) => (
             <>
-              <BroadcastAvailability status={status} />
+              <BroadcastAvailability
+                recipientCount={recipientCount}
+                nextAllowedAt={isLimited ? nextAllowedAt : null}
+              />
               {isFormVisible && <BroadcastFields control={form.control} />}
               {!isFormVisible && status.lastBroadcast && (
                 <LastBroadcast broadcast={status.lastBroadcast} />

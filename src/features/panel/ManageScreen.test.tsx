@@ -1,3 +1,4 @@
+import { pressControl } from '@test/editor-steps';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { mockApi } from '@test/api-mock';
 import { OWNER_MEMBERSHIP, renderScreen } from '@test/render-screen';
@@ -8,13 +9,15 @@ import { ManageScreen } from './ManageScreen';
 const MENU_TITLE =
   /^(Catalog|Hours|Weekly bookings|Members|Notify customers|Settings)$/;
 
-async function renderMenu(overrides = {}) {
+async function renderMenu(overrides = {}, deviceServices = {}) {
   mockApi({
     'GET /businesses/business-1': { photoUrl: null },
     'DELETE /panel/businesses/business-1/membership': {},
+    'GET /panel/businesses/business-1/exports/bookings': new ArrayBuffer(1),
   });
   renderScreen(<ManageScreen />, {
     membership: { ...OWNER_MEMBERSHIP, ...overrides },
+    deviceServices,
   });
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }
@@ -54,6 +57,23 @@ test('an entry opens its screen', async () => {
   await userEvent.press(screen.getByRole('button', { name: /^Catalog/ }));
 
   expect(router.push).toHaveBeenCalledWith('/catalog');
+});
+
+test('a member with only the bookings permission exports bookings', async () => {
+  const shareFile = jest.fn();
+  await renderMenu(
+    { isOwner: false, permissions: ['bookings'] },
+    { fileSharing: { shareFile } },
+  );
+
+  await pressControl(/^Export bookings/);
+  await pressControl('Select');
+
+  await waitFor(() =>
+    expect(shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ name: 'bookings-2027-01-01-2027-01-11.csv' }),
+    ),
+  );
 });
 
 test('the owner cannot leave', async () => {

@@ -9,7 +9,8 @@ import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { TabHeader } from '@/components/TabHeader';
-import { BusinessCard } from './BusinessCard';
+import { ExportBookingsRow } from '@/features/reports/ExportBookingsRow';
+import { CurrentBusinessCard } from './CurrentBusinessCard';
 import { CustomerSideRow } from './CustomerSideRow';
 import { LeaveBusinessButton } from './LeaveBusinessButton';
 import { listMenuItems } from './menu-items';
@@ -24,13 +25,17 @@ export function ManageScreen(): ReactNode {
     <Screen isTab>
       <TabHeader title={t('common.tabs.business')} />
       <ScrollContent>
-        <BusinessCard />
+        <CurrentBusinessCard />
         {menuItems.length > 0 ? (
           <ListGroup>
             {menuItems.map(({ name, icon, tone }) => (
               <ListRow
                 key={name}
-                title={t(`panelMenu.${name}`)}
+                title={t(
+                  name === 'members' || name === 'notify'
+                    ? `panelMenu.${name}`
+                    : `${name}.title`,
+                )}
                 subtitle={
                   name === 'catalog'
                     ? t(`panelMenu.catalogHint.${panel.businessType}`)
@@ -40,6 +45,7 @@ export function ManageScreen(): ReactNode {
                 onPress={() => router.push(`/${name}`)}
               />
             ))}
+            {panel.hasPermission('bookings') && <ExportBookingsRow />}
           </ListGroup>
         ) : (
           <Callout

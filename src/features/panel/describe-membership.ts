@@ -1,5 +1,6 @@
 import { i18n } from '@/i18n';
 import type { Membership } from '@/services/api/generated';
+import { joinDetails } from '@/utils/join-details';
 
 /** The business type and the caller's role, such as "Barber · Owner". */
 export function describeMembership({
@@ -7,5 +8,5 @@ export function describeMembership({
   isOwner,
 }: Membership): string {
   const role = i18n.t(isOwner ? 'panelMenu.owner' : 'panelMenu.member');
-  return `${i18n.t(`common.businessType.${businessType}`)} · ${role}`;
+  return joinDetails(i18n.t(`common.businessType.${businessType}`), role);
 }

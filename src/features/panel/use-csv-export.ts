@@ -18,18 +18,19 @@ const BINARY_REPLY_OPTIONS = {
 } satisfies AxiosRequestConfig;
 
 /** Downloads a CSV file through `requestFile` and opens the share sheet with its exact bytes. */
-export function useCsvExport(
-  fileName: string,
+export function useCsvExport<Query = void>(
+  getFileName: (query: Query) => string,
   requestFile: (
     options: typeof BINARY_REPLY_OPTIONS,
+    query: Query,
   ) => Promise<{ data: unknown }>,
-): UseMutationResult<void, Error, void> {
+): UseMutationResult<void, Error, Query> {
   const { fileSharing } = useDeviceServices();
   return useMutation({
-    async mutationFn() {
-      const { data } = await requestFile(BINARY_REPLY_OPTIONS);
+    async mutationFn(query: Query) {
+      const { data } = await requestFile(BINARY_REPLY_OPTIONS, query);
       await fileSharing.shareFile({
-        name: fileName,
+        name: getFileName(query),
         mimeType: 'text/csv',
         bytes: new Uint8Array(data as ArrayBuffer),
       });

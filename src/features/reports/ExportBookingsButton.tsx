@@ -3,17 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import type { DateRange } from '@/components/DatePickerSheet';
-import { usePanel } from '@/features/panel/panel-context';
-import { useCsvExport } from '@/features/panel/use-csv-export';
-import { exportBookings } from '@/services/api/generated';
+import { useBookingsExport } from './use-bookings-export';
 
 export function ExportBookingsButton({ from, to }: DateRange): ReactNode {
   const { t } = useTranslation();
-  const { path } = usePanel();
-  const csvExport = useCsvExport(
-    t('reports.exportFileName', { from, to }),
-    (options) => exportBookings({ ...options, path, query: { from, to } }),
-  );
+  const csvExport = useBookingsExport();
   return (
     <Button
       variant="tonal"
@@ -21,7 +15,7 @@ export function ExportBookingsButton({ from, to }: DateRange): ReactNode {
       label={t('reports.export')}
       isBusy={csvExport.isPending}
       requiresConnection
-      onPress={csvExport.mutate}
+      onPress={() => csvExport.mutate({ from, to })}
     />
   );
 }

@@ -9,9 +9,10 @@ import { EmptyState } from '@/components/EmptyState';
 import { usePanel } from '@/features/panel/panel-context';
 import { i18n } from '@/i18n';
 import type { Report } from '@/services/api/generated';
+import { getToday } from '@/utils/dates';
 import { formatPrice } from '@/utils/money';
 import { ExportBookingsButton } from './ExportBookingsButton';
-import { formatPercent } from './format';
+import { formatCount, formatPercent } from './format';
 import { useStyles } from './ReportsScreen.styles';
 import { RevenueChartCard } from './RevenueChartCard';
 import { StatisticCard, type StatisticDetail } from './StatisticCard';
@@ -33,6 +34,7 @@ export function ReportContent({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
   const { hasPermission } = usePanel();
   const { from, to, revenueKurus, occupancyPercent, bookingCount } = report;
+  const hasBegun = from <= getToday();
 
   return (
     <Animated.View entering={FadeIn} style={styles.stack}>
@@ -40,7 +42,11 @@ export function ReportContent({ report }: { report: Report }): ReactNode {
         <StatisticCard
           label={t('reports.revenue')}
           value={formatPrice(revenueKurus)}
-          detail={describeRevenueChange(report.revenueChangePercent)}
+          detail={
+            hasBegun
+              ? describeRevenueChange(report.revenueChangePercent)
+              : undefined
+          }
         />
         <StatisticCard
           label={t('reports.occupancy')}
@@ -50,7 +56,7 @@ export function ReportContent({ report }: { report: Report }): ReactNode {
               : formatPercent(occupancyPercent)
           }
           detail={{
-            text: t('reports.bookingCount', { count: bookingCount }),
+            text: t('agenda.bookingCount', { count: bookingCount }),
             color: 'muted',
           }}
         />
@@ -72,11 +78,11 @@ export function ReportContent({ report }: { report: Report }): ReactNode {
       <View style={styles.statistics}>
         <StatisticCard
           label={t('reports.noShows')}
-          value={report.noShowCount}
+          value={formatCount(report.noShowCount)}
         />
         <StatisticCard
           label={t('reports.cancellations')}
-          value={report.cancelledCount}
+          value={formatCount(report.cancelledCount)}
         />
       </View>
       {hasPermission('bookings') && (

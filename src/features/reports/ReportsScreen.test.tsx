@@ -28,8 +28,12 @@ const REPORT = {
 };
 const CSV_BYTES = [0xef, 0xbb, 0xbf, 0xc5, 0x9f];
 
-async function renderReport(overrides = {}, options = {}) {
+async function renderReport(
+  overrides = {},
+  { businessDate = '2027-01-11', ...options } = {},
+) {
   const requests = mockApi({
+    'GET /businesses/business-1': { businessDate },
     'GET /panel/businesses/business-1/reports': { ...REPORT, ...overrides },
     'GET /panel/businesses/business-1/exports/bookings': new Uint8Array(
       CSV_BYTES,
@@ -67,6 +71,35 @@ test('a preset requests its dates', async () => {
     from: '2026-12-01',
     to: '2026-12-31',
   });
+});
+
+test('"Today" is the previous date while its opening runs past midnight', async () => {
+  const requests = await renderReport({}, { businessDate: '2027-01-10' });
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Today' }));
+
+  await screen.findByText('Occupancy');
+  expect(requests.at(-1).query).toEqual({
+    from: '2027-01-10',
+    to: '2027-01-10',
+  });
+});
+
+test('a period that has not begun shows no change in revenue', async () => {
+  await renderReport({
+    from: '2027-02-01',
+    to: '2027-02-07',
+    revenueKurus: 0,
+    revenueChangePercent: -100,
+  });
+
+  expect(screen.getByLabelText('Revenue: ₺0')).toBeOnTheScreen();
+});
+
+test('counts are grouped in thousands', async () => {
+  await renderReport({ bookingCount: 2251 });
+
+  expect(screen.getByText('2,251 bookings')).toBeOnTheScreen();
 });
 
 test('the chart starts on its highest bar', async () => {

@@ -10,25 +10,19 @@ import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { TabHeader } from '@/components/TabHeader';
-import { showToast } from '@/components/toast-store';
 import { usePanel } from '@/features/panel/panel-context';
-import { useNow } from '@/hooks/use-now';
 import { getReportOptions } from '@/services/api/generated/@tanstack/react-query.gen';
-import { formatDateRange, getLocalDate } from '@/utils/dates';
-import {
-  getPresetRange,
-  isPeriodTooLong,
-  MAX_PERIOD_DAYS,
-  PRESETS,
-  type Preset,
-} from './periods';
+import { formatDateRange } from '@/utils/dates';
+import { checkPeriodLength } from './check-period-length';
+import { getPresetRange, PRESETS, type Preset } from './periods';
 import { ReportContent } from './ReportContent';
 import { ReportSkeleton } from './ReportSkeleton';
+import { useReportDate } from './use-report-date';
 
 export function ReportsScreen(): ReactNode {
   const { t } = useTranslation();
   const { path } = usePanel();
-  const today = getLocalDate(useNow());
+  const today = useReportDate();
   const [period, setPeriod] = useState<Preset | DateRange>('last7Days');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isCustom = typeof period !== 'string';
@@ -38,11 +32,7 @@ export function ReportsScreen(): ReactNode {
   const reportQuery = useQuery(getReportOptions({ path, query: range }));
 
   const selectCustomRange = (customRange: DateRange): void => {
-    if (isPeriodTooLong(customRange)) {
-      showToast(t('reports.rangeTooLong', { max: MAX_PERIOD_DAYS }), 'error');
-    } else {
-      setPeriod(customRange);
-    }
+    if (checkPeriodLength(customRange)) setPeriod(customRange);
   };
 
   return (

@@ -10,6 +10,7 @@ import { Row } from '@/components/Row';
 import type { Report } from '@/services/api/generated';
 import { formatDateRange } from '@/utils/dates';
 import { playSelectionHaptic } from '@/utils/haptics';
+import { joinDetails } from '@/utils/join-details';
 import { formatPrice } from '@/utils/money';
 import { BarChart } from './BarChart';
 import { groupDailyTotals, selectBarUnit } from './chart-bars';
@@ -62,7 +63,10 @@ export function RevenueChartCard({ report }: { report: Report }): ReactNode {
             {formatBarPeriod(selectedBar)}
           </AppText>
           <AppText variant="caption" color="muted" isCentered>
-            {`${formatPrice(selectedBar.revenueKurus)} · ${t('reports.bookingCount', { count: selectedBar.bookingCount })}`}
+            {joinDetails(
+              formatPrice(selectedBar.revenueKurus),
+              t('agenda.bookingCount', { count: selectedBar.bookingCount }),
+            )}
           </AppText>
         </View>
         <IconButton

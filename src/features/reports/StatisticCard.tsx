@@ -11,7 +11,7 @@ export interface StatisticDetail {
 
 interface StatisticCardProps {
   label: string;
-  value: string | number;
+  value: string;
   detail?: StatisticDetail;
 }
 

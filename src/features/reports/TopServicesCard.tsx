@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import type { TopService } from '@/services/api/generated';
 import { formatPrice } from '@/utils/money';
+import { formatCount } from './format';
 import { useStyles } from './ReportsScreen.styles';
 
 export function TopServicesCard({
@@ -29,7 +30,7 @@ export function TopServicesCard({
               <AppText
                 variant="bodySmall"
                 color="muted"
-              >{` · ${bookingCount}`}</AppText>
+              >{` · ${formatCount(bookingCount)}`}</AppText>
             </AppText>
             <AppText variant="label" isNumeric>
               {formatPrice(revenueKurus)}

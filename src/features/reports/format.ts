@@ -4,6 +4,10 @@ import type { BarUnit, ChartBar } from './chart-bars';
 
 const MAX_LABEL_COUNTS: Record<BarUnit, number> = { day: 7, week: 5, month: 7 };
 
+export function formatCount(count: number): string {
+  return new Intl.NumberFormat(getLocale()).format(count);
+}
+
 export function formatPercent(percent: number): string {
   return new Intl.NumberFormat(getLocale(), {
     style: 'percent',

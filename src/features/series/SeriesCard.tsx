@@ -5,14 +5,14 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
-import { formatCustomerName } from '@/features/manual-booking/labels';
+import { formatCustomerName } from '@/features/customers/format';
 import type { Series } from '@/services/api/generated';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { useAppTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
 import { formatRelativeDate, getLocalDate } from '@/utils/dates';
 import { formatPrice } from '@/utils/money';
-import { formatPattern, formatSelection } from './labels';
+import { formatPattern, formatSelection } from './format';
 
 interface SeriesCardProps {
   series: Series;

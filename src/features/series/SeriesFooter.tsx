@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Callout } from '@/components/Callout';
 import { SubmitBar } from '@/features/manual-booking/SubmitBar';
 import type { SeriesPreview } from '@/services/api/generated';
-import { formatPattern } from './labels';
+import { formatPattern } from './format';
 import type { SeriesSchedule } from './ScheduleFields';
 
 interface SeriesFooterProps {

@@ -57,6 +57,7 @@ export function SeriesScreen(): ReactNode {
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.list}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={useRefreshControl(query.refetch)}
         renderItem={({ item, index }) => (

@@ -17,7 +17,7 @@ import { QueryContent } from '@/components/QueryContent';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/toast-store';
-import { formatCustomerName } from '@/features/manual-booking/labels';
+import { formatCustomerName } from '@/features/customers/format';
 import { usePanel } from '@/features/panel/panel-context';
 import type { Series } from '@/services/api/generated';
 import {
@@ -31,7 +31,7 @@ import {
   formatEnd,
   formatPattern,
   formatSelection,
-} from './labels';
+} from './format';
 import { SeriesWeekRow } from './SeriesWeekRow';
 
 interface SeriesSheetProps {

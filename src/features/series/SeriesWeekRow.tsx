@@ -2,13 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
-import { requestConfirmation } from '@/components/confirmation-store';
 import { ListRow } from '@/components/ListRow';
 import { showToast } from '@/components/toast-store';
+import { formatBookingDate } from '@/features/agenda/booking-presentation';
 import { useBookingUpdate } from '@/features/manual-booking/use-booking-update';
 import type { PanelBooking } from '@/services/api/generated';
-import { formatDate, formatTimeRange } from '@/utils/dates';
+import { formatTimeRange } from '@/utils/dates';
+import { joinDetails } from '@/utils/join-details';
 import { formatPrice } from '@/utils/money';
+import { confirmSkipWeek } from './confirm-skip-week';
 
 export function SeriesWeekRow({
   booking,
@@ -17,16 +19,11 @@ export function SeriesWeekRow({
 }): ReactNode {
   const { t } = useTranslation();
   const { updateBooking, isUpdating } = useBookingUpdate();
-  const date = formatDate(booking.businessDate);
+  const date = formatBookingDate(booking);
   const isSkipped = booking.status === 'cancelled';
 
   const skipWeek = async (): Promise<void> => {
-    const isConfirmed = await requestConfirmation({
-      title: t('series.skip.title'),
-      message: t('series.skip.message', { date }),
-      confirmLabel: t('series.skip.confirm'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmSkipWeek(booking);
     if (isConfirmed && (await updateBooking(booking, { status: 'cancelled' })))
       showToast(t('series.skip.done'));
   };
@@ -35,7 +32,10 @@ export function SeriesWeekRow({
     <ListRow
       title={date}
       titleColor={isSkipped ? 'muted' : 'default'}
-      subtitle={`${formatTimeRange(booking.start, booking.end)} · ${formatPrice(booking.totalKurus)}`}
+      subtitle={joinDetails(
+        formatTimeRange(booking.start, booking.end),
+        formatPrice(booking.totalKurus),
+      )}
       trailing={
         isSkipped ? (
           <Badge label={t('series.skip.badge')} tone="amber" />

@@ -7,7 +7,7 @@ import { showToast } from '@/components/toast-store';
 import { usePanel } from '@/features/panel/panel-context';
 import type { CreateSeriesData, SeriesPreview } from '@/services/api/generated';
 import { createSeriesMutation } from '@/services/api/generated/@tanstack/react-query.gen';
-import { formatConflicts } from './labels';
+import { formatConflicts } from './format';
 
 interface SeriesCreation {
   createSeries(

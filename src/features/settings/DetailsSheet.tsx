@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { EditorActions } from '@/components/EditorActions';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import {
   toBusinessDetails,
   toDetailsValues,
@@ -30,17 +29,18 @@ export function DetailsSheet({
     saveChanges(toBusinessDetails(values)),
   );
   return (
-    <Sheet
+    <FormSheet
       title={t(`settings.${section}.title`)}
-      hasUnsavedChanges={form.formState.isDirty}
+      control={form.control}
       onClose={onClose}
-      footer={<EditorActions onSave={submit} isSaving={isSaving} />}
+      isBusy={isSaving}
+      onSubmit={submit}
     >
       {section === 'contact' ? (
         <ContactFields form={form} />
       ) : (
         <LocationFields form={form} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -6,17 +6,14 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { FormTextField } from '@/components/FormTextField';
 import { IconButton } from '@/components/IconButton';
-import {
-  useDeviceLocation,
-  type Coordinates,
-} from '@/hooks/use-device-location';
+import { useDeviceLocation } from '@/hooks/use-device-location';
 import { i18n } from '@/i18n';
 import { spacing } from '@/theme/tokens';
+import { openMapPin } from '@/utils/links';
 import { createTextValidator, validateName } from '@/utils/validation';
 import type { DetailsValues } from './business-details';
 import { formatCoordinates, parseLocation } from './parse-location';
@@ -27,14 +24,6 @@ function validateLocation(text: string): string | undefined {
   const result = parseLocation(text);
   if (typeof result === 'string')
     return i18n.t(`settings.location.errors.${result}`);
-}
-
-function openMapPin({ lat, lng }: Coordinates): void {
-  void Linking.openURL(
-    Platform.OS === 'ios'
-      ? `https://maps.apple.com/?q=${lat},${lng}`
-      : `https://www.google.com/maps/search/?api=1&query=${lat}%2C${lng}`,
-  );
 }
 
 export function LocationFields({

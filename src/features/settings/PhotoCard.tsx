@@ -20,7 +20,7 @@ import { usePhotoUpload } from './use-photo-upload';
 export function PhotoCard({ business }: { business: Business }): ReactNode {
   const { t } = useTranslation();
   const { path } = usePanel();
-  const { pickPhoto, isUploading, refusal } = usePhotoUpload();
+  const { pickPhoto, isUploading, errorMessage } = usePhotoUpload();
   const deletePhoto = useMutation({
     ...deleteBusinessPhotoMutation(),
     onSuccess: () => showToast(t('settings.photo.removed')),
@@ -68,7 +68,9 @@ export function PhotoCard({ business }: { business: Business }): ReactNode {
           )}
         </Row>
       </Card>
-      {refusal && <Callout tone="red" icon={ImageOff} message={refusal} />}
+      {errorMessage && (
+        <Callout tone="red" icon={ImageOff} message={errorMessage} />
+      )}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { IconTile } from '@/components/IconTile';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
+import { formatAddress } from '@/features/booking/format';
 import type { Business, SlotStepMin } from '@/services/api/generated';
 import { formatPhone } from '@/utils/phone';
 import {
@@ -38,7 +39,7 @@ export function SettingsMenu({ business }: { business: Business }): ReactNode {
         <ListRow
           leading={<IconTile icon={MapPin} tone="blue" />}
           title={t('settings.location.title')}
-          subtitle={`${business.address}, ${business.district}`}
+          subtitle={formatAddress(business)}
           onPress={() => setOpenSetting('location')}
         />
       </ListGroup>

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { createSuccessOptions } from '@/features/catalog/editor-feedback';
 import { usePanel } from '@/features/panel/panel-context';
+import { createSuccessOptions } from '@/features/panel/success-options';
 import type { UpdateBusinessData } from '@/services/api/generated';
 import { updateBusinessMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 

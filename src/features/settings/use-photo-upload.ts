@@ -11,7 +11,7 @@ interface PhotoUpload {
   pickPhoto(): Promise<void>;
   isUploading: boolean;
   /** Why the last picked photo was refused. */
-  refusal: string | undefined;
+  errorMessage: string | undefined;
 }
 
 const MAX_PHOTO_MB = 9;
@@ -31,7 +31,7 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
 export function usePhotoUpload(): PhotoUpload {
   const { t } = useTranslation();
   const { path } = usePanel();
-  const [refusal, setRefusal] = useState<string>();
+  const [errorMessage, setErrorMessage] = useState<string>();
   const tooLargeMessage = t('settings.photo.tooLarge', {
     megabytes: MAX_PHOTO_MB,
   });
@@ -41,24 +41,25 @@ export function usePhotoUpload(): PhotoUpload {
     onSuccess: () => showToast(t('settings.photo.saved')),
     onError(error) {
       const code = getErrorCode(error);
-      if (code === 'payload_too_large') setRefusal(tooLargeMessage);
-      if (code === 'invalid_image') setRefusal(getErrorMessage(error));
+      if (code === 'payload_too_large') setErrorMessage(tooLargeMessage);
+      if (code === 'invalid_image') setErrorMessage(getErrorMessage(error));
     },
   });
 
   const pickPhoto = async (): Promise<void> => {
-    setRefusal(undefined);
+    setErrorMessage(undefined);
     try {
       const { assets } =
         await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS);
       const imageBase64 = assets?.[0]?.base64;
       if (!imageBase64) return;
-      if (imageBase64.length > MAX_BASE64_LENGTH) setRefusal(tooLargeMessage);
+      if (imageBase64.length > MAX_BASE64_LENGTH)
+        setErrorMessage(tooLargeMessage);
       else setPhoto.mutate({ path, body: { imageBase64 } });
     } catch {
-      setRefusal(t('errors.invalid_image'));
+      setErrorMessage(t('errors.invalid_image'));
     }
   };
 
-  return { pickPhoto, isUploading: setPhoto.isPending, refusal };
+  return { pickPhoto, isUploading: setPhoto.isPending, errorMessage };
 }

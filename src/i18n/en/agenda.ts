@@ -2,12 +2,11 @@ import type { agenda as source } from '../tr/agenda';
 
 export const agenda: typeof source = {
   bookingCount_one: '{{count}} booking',
-  bookingCount_other: '{{count}} bookings',
+  bookingCount_other: '{{count, number}} bookings',
   bookingCount_zero: 'No bookings',
   pickDate: 'Pick a date',
   addBooking: 'Add booking',
   now: 'Now: {{time}}',
-  inactiveResource: 'Inactive',
   closedRange: {
     closure: 'Closed',
     break: 'Break',
@@ -17,21 +16,13 @@ export const agenda: typeof source = {
     title: 'Closed on this day',
     hint: 'Pick another day or swipe sideways.',
   },
-  noResources: {
-    barber: 'No staff yet',
-    pitch: 'No pitches yet',
-    hint: 'Each one added to the catalog gets a column here.',
-    action: 'Open catalog',
-  },
+  noResourcesHint: 'Each one added to the catalog gets a column here.',
   source: {
     app: 'Booked in the app',
     manual: 'Added by staff',
-    series: 'Weekly',
   },
   sheet: {
     title: 'Booking',
-    history_one: '{{count}} visit · {{noShowCount}} missed',
-    history_other: '{{count}} visits · {{noShowCount}} missed',
     firstVisit: 'First visit',
     openCustomer: 'Opens the customer’s history',
     customPrice: 'Custom price',
@@ -54,12 +45,6 @@ export const agenda: typeof source = {
     message:
       '{{name}}\n{{time}}\n\nThe time becomes free. We tell the customer if they use the app.',
     confirm: 'Cancel booking',
-  },
-  skipDialog: {
-    title: 'Skip this week?',
-    message:
-      '{{name}}\n{{time}}\n\nOnly this week’s time becomes free. The other weeks stay.',
-    confirm: 'Skip the week',
   },
   moveDialog: {
     title: 'Move this booking?',

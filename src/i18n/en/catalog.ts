@@ -36,7 +36,7 @@ export const catalog: typeof source = {
       search: 'Search barbers',
       add: 'Add a barber',
       edit: 'Edit barber',
-      name: "Barber's name",
+      name: 'Barber’s name',
       emptyTitle: 'No barbers yet',
       emptyHint: 'Add at least one barber so that customers can book.',
       reorderHint:

@@ -42,7 +42,7 @@ export const createBusiness: typeof source = {
     haircut: 'Haircut',
     beard: 'Beard trim',
     haircutAndBeard: 'Haircut + beard',
-    kids: "Kids' haircut",
+    kids: 'Kids’ haircut',
     skinCare: 'Skin care',
   },
   openDayRequired: 'Open at least one day.',

@@ -24,7 +24,7 @@ export const hours: typeof source = {
     copyLabel: 'Copy {{day}} to other days',
     copyTitle: 'Copy to other days',
     copyHint: 'The days you choose will run {{range}}.',
-    overlap: "This runs into the next day's opening. Close earlier.",
+    overlap: 'This runs into the next day’s opening. Close earlier.',
     overlapToast: 'Fix the closing time on {{day}}',
     allClosed: 'Every day is closed, so nobody can book.',
   },
@@ -82,7 +82,6 @@ export const hours: typeof source = {
     hint: 'Nothing is saved yet. If you cancel them, customers who use the app are told.',
     keep: 'Keep them and save',
     cancel: 'Cancel the bookings',
-    walkIn: 'Walk-in',
     more: 'And {{bookingCount}} more',
   },
 };

@@ -10,9 +10,6 @@ export const manualBooking: typeof source = {
     optional: 'Optional',
     phoneInName: 'Enter the number in the phone field.',
     suggestions: 'Known customers',
-    unnamed: 'Unnamed customer',
-    noPhone: 'No phone',
-    blocked: 'Blocked',
     change: 'Change customer',
   },
   barber: {
@@ -40,7 +37,6 @@ export const manualBooking: typeof source = {
     choose: 'Choose a time',
     closed: 'Closed on this day. You can still book with “Other time”.',
     noneFree: 'No free time is left on this day. Choose another day.',
-    tooLong: 'A booking can have at most 10 services and last 12 hours.',
     taken: 'This time is taken. Choose another.',
     past: 'This time has already passed.',
   },

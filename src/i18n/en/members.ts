@@ -35,7 +35,7 @@ export const members: typeof source = {
     hours: 'Edits weekly hours, breaks and holidays.',
     customers: 'Sees and exports the list, writes notes and blocks.',
     reports: 'Sees revenue and occupancy.',
-    notify: 'Sends notifications to all customers.',
+    notify: 'Sends announcements to all customers.',
   },
   remove: 'Remove from team',
   removeTitle: 'Remove this member?',

@@ -8,7 +8,7 @@ export const notify: typeof source = {
     pitch: 'A pitch is free tonight',
   },
   bodyExample: {
-    barber: 'We are here until late on the eve. Book your chair now.',
+    barber: 'We are open late the day before the holiday. Book your chair now.',
     pitch: 'Get your team together and book your hour in the app.',
   },
   preview: 'Preview',

@@ -17,8 +17,6 @@ export const reports: typeof source = {
   unchanged: 'No change',
   noPreviousRevenue: 'No prior revenue',
   occupancy: 'Occupancy',
-  bookingCount_one: '{{count}} booking',
-  bookingCount_other: '{{count}} bookings',
   noShows: 'No-shows',
   cancellations: 'Cancellations',
   chartTitle: {

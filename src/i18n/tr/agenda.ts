@@ -1,11 +1,10 @@
 export const agenda = {
   bookingCount_one: '{{count}} randevu',
-  bookingCount_other: '{{count}} randevu',
+  bookingCount_other: '{{count, number}} randevu',
   bookingCount_zero: 'Randevu yok',
   pickDate: 'Tarih seç',
   addBooking: 'Randevu ekle',
   now: 'Şu an: {{time}}',
-  inactiveResource: 'Pasif',
   closedRange: {
     closure: 'Kapalı',
     break: 'Mola',
@@ -15,25 +14,17 @@ export const agenda = {
     title: 'İşletme kapalı',
     hint: 'Başka bir gün seç ya da yana kaydır.',
   },
-  noResources: {
-    barber: 'Henüz çalışan yok',
-    pitch: 'Henüz saha yok',
-    hint: 'Kataloğa eklenince ajandada kendi sütunu açılır.',
-    action: 'Kataloğu aç',
-  },
+  noResourcesHint: 'Kataloğa eklenince ajandada kendi sütunu açılır.',
   source: {
     app: 'Uygulamadan',
     manual: 'Elle eklendi',
-    series: 'Abonelik',
   },
   sheet: {
     title: 'Randevu',
-    history_one: '{{count}} ziyaret · {{noShowCount}} gelmedi',
-    history_other: '{{count}} ziyaret · {{noShowCount}} gelmedi',
     firstVisit: 'İlk ziyaret',
     openCustomer: 'Müşterinin geçmişini açar',
-    customPrice: 'Özel fiyat',
-    blocked: 'Uygulamada engelli',
+    customPrice: 'Elle girilen fiyat',
+    blocked: 'Uygulamada engellendi',
     markCompleted: 'Tamamlandı',
     markNoShow: 'Gelmedi',
     clearMark: 'İşareti kaldır',
@@ -52,12 +43,6 @@ export const agenda = {
     message:
       '{{name}}\n{{time}}\n\nSaat boşalır. Müşteri uygulamayı kullanıyorsa haber veririz.',
     confirm: 'Randevuyu iptal et',
-  },
-  skipDialog: {
-    title: 'Bu hafta atlansın mı?',
-    message:
-      '{{name}}\n{{time}}\n\nYalnızca bu haftanın saati boşalır, abonelik sürer.',
-    confirm: 'Haftayı atla',
   },
   moveDialog: {
     title: 'Randevu taşınsın mı?',

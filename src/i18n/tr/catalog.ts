@@ -19,7 +19,7 @@ export const catalog = {
     reorderHint: 'Müşteriler hizmetleri bu sırayla görür.',
     name: 'Hizmet adı',
     duration: 'Süre (dk)',
-    durationInvalid: '{{min}}–{{max}} arası bir dakika yaz.',
+    durationInvalid: 'Süre {{min}}–{{max}} dakika arasında olmalı.',
     price: 'Fiyat (₺)',
     unbookable: 'Randevuya kapalı',
   },

@@ -10,7 +10,7 @@ export const customers = {
   visitCount_other: '{{count}} ziyaret',
   noShowCount_one: '{{count}} kez gelmedi',
   noShowCount_other: '{{count}} kez gelmedi',
-  blocked: 'Engelli',
+  blocked: 'Engellendi',
   title: 'Müşteri',
   lastVisit: 'Son ziyaret: {{date}}',
   newBooking: 'Yeni randevu',

@@ -50,11 +50,12 @@ export const hours = {
   resource: {
     barber: {
       listHint: 'Her berberin kendi günleri, saatleri ve molaları olabilir.',
-      breaksHint: 'Öğle yemeği gibi her hafta tekrarlanan aralar.',
+      breaksHint: 'Öğle yemeği gibi her hafta tekrarlanan molalar.',
     },
     pitch: {
-      listHint: 'Her sahanın kendi günleri, saatleri ve araları olabilir.',
-      breaksHint: 'Bakım ya da futbol okulu gibi her hafta tekrarlanan aralar.',
+      listHint: 'Her sahanın kendi günleri, saatleri ve molaları olabilir.',
+      breaksHint:
+        'Bakım ya da futbol okulu gibi her hafta tekrarlanan molalar.',
     },
     emptyHint: 'Katalogdan ekleyince saatlerini buradan ayarlayabilirsin.',
     followsBusiness: 'İşletmeyle aynı saatler',
@@ -81,7 +82,6 @@ export const hours = {
     hint: 'Henüz hiçbir şey kaydedilmedi. İptal edersen uygulamayı kullanan müşterilere bildirim gider.',
     keep: 'Randevular kalsın, kaydet',
     cancel: 'Randevuları iptal et',
-    walkIn: 'İsimsiz müşteri',
     more: 'Listelenmeyen randevu: {{bookingCount}}',
   },
 };

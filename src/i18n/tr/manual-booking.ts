@@ -3,14 +3,11 @@ export const manualBooking = {
   created: 'Randevu eklendi',
   customer: {
     name: 'Müşteri adı',
-    namePlaceholder: 'Ara ya da yaz',
+    namePlaceholder: 'Adını yaz',
     phone: 'Telefon',
     optional: 'İsteğe bağlı',
     phoneInName: 'Numarayı telefon alanına yaz.',
     suggestions: 'Kayıtlı müşteriler',
-    unnamed: 'İsimsiz müşteri',
-    noPhone: 'Telefon yok',
-    blocked: 'Engelli',
     change: 'Müşteriyi değiştir',
   },
   barber: {
@@ -36,9 +33,9 @@ export const manualBooking = {
     otherTime: 'Başka saat',
     now: 'Şimdi',
     choose: 'Bir saat seç',
-    closed: 'Bu gün kapalı. Yine de “Başka saat” ile randevu yazabilirsin.',
-    noneFree: 'Bu gün boş saat kalmadı. Başka bir gün seç.',
-    tooLong: 'Bir randevu en fazla 10 hizmet ve 12 saat olabilir.',
+    closed:
+      'Seçtiğin gün kapalı. Yine de “Başka saat” ile randevu yazabilirsin.',
+    noneFree: 'Seçtiğin gün boş saat kalmadı. Başka bir gün seç.',
     taken: 'Bu saat dolu. Başka bir saat seç.',
     past: 'Geçmiş bir saate kaydediyorsun.',
   },

@@ -31,7 +31,7 @@ export const members = {
     hours: 'Haftalık saatleri, molaları ve tatilleri düzenler.',
     customers: 'Listeyi görür ve dışa aktarır; not yazar, engeller.',
     reports: 'Geliri ve doluluğu görür.',
-    notify: 'Tüm müşterilere bildirim gönderir.',
+    notify: 'Tüm müşterilere duyuru gönderir.',
   },
   remove: 'Ekipten çıkar',
   removeTitle: 'Ekipten çıkarılsın mı?',

@@ -15,8 +15,6 @@ export const reports = {
   unchanged: 'Değişim yok',
   noPreviousRevenue: 'Öncesinde gelir yok',
   occupancy: 'Doluluk',
-  bookingCount_one: '{{count}} randevu',
-  bookingCount_other: '{{count}} randevu',
   noShows: 'Gelmeyen',
   cancellations: 'İptal',
   chartTitle: {

@@ -58,7 +58,7 @@ export const settings = {
     remove: 'Kaldır',
     removeLabel: 'Fotoğrafı kaldır',
     removeTitle: 'Fotoğraf kaldırılsın mı?',
-    removeMessage: 'Müşteriler yerine çizim bir kapak görür.',
+    removeMessage: 'Müşteriler fotoğraf yerine çizim bir kapak görür.',
     saved: 'Fotoğraf kaydedildi',
     removed: 'Fotoğraf kaldırıldı',
     tooLarge:

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 import { formatTimeRange } from '@/utils/dates';
 import { playSelectionHaptic } from '@/utils/haptics';
 import {
+  formatOrigin,
   formatServiceNames,
   getBookingOrigin,
-  getCustomerLabel,
+  formatCustomerLabel,
 } from '../booking-presentation';
 import type { BookingFrame } from '../timeline/booking-frames';
-import { BookingCard } from './BookingCard';
+import { BlockContent } from './BlockContent';
 import { DRAG_DELAY_MS, isMovable } from './drag-target';
 
 interface BookingBlockProps {
@@ -29,21 +29,19 @@ export function BookingBlock({
 }: BookingBlockProps): ReactNode {
   const { t } = useTranslation();
   const { booking, ...position } = frame;
-  const verticalHitSlop = Math.max(0, (MIN_TOUCH_SIZE - frame.height) / 2);
   const label = [
-    getCustomerLabel(booking),
+    formatCustomerLabel(booking),
     formatTimeRange(booking.start, booking.end),
     booking.resourceName,
     formatServiceNames(booking),
     t(`common.bookingStatus.${booking.status}`),
-    t(`agenda.source.${getBookingOrigin(booking)}`),
+    formatOrigin(getBookingOrigin(booking)),
   ].join(', ');
 
   return (
     <Pressable
       role="button"
       aria-label={label}
-      hitSlop={{ top: verticalHitSlop, bottom: verticalHitSlop }}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onPress={() => onPress(booking.id)}
       onLongPress={
@@ -55,7 +53,7 @@ export function BookingBlock({
         pressed && styles.pressed,
       ]}
     >
-      <BookingCard frame={frame} />
+      <BlockContent frame={frame} />
     </Pressable>
   );
 }

@@ -57,7 +57,7 @@ export function ColumnHeaders({
                     color="muted"
                     maxFontSizeMultiplier={1.3}
                   >
-                    {t('agenda.inactiveResource')}
+                    {t('catalog.resources.inactive')}
                   </AppText>
                 )}
               </View>

@@ -8,7 +8,7 @@ import { toVerticalFrame } from '../timeline/time-scale';
 import { TIME_AXIS_WIDTH } from '../timeline/TimeAxis';
 import { Timeline } from '../timeline/Timeline';
 import { BookingBlock } from './BookingBlock';
-import { MAX_GRID_FONT_SCALE } from './BookingCard';
+import { MAX_GRID_FONT_SCALE } from './BlockContent';
 import { ColumnBackgrounds } from './ColumnBackgrounds';
 import { ColumnHeaders } from './ColumnHeaders';
 import { createDayLayout } from './day-layout';
@@ -116,13 +116,13 @@ export function DayGrid({
                 onDrop={onBookingDrop}
               >
                 <ColumnBackgrounds layout={layout} opening={day.opening} />
-                {canEdit && (
-                  <EmptyCells
-                    layout={layout}
-                    slotStepMin={slotStepMin}
-                    onPress={onCellPress}
-                  />
-                )}
+                <EmptyCells
+                  layout={layout}
+                  opening={day.opening}
+                  slotStepMin={slotStepMin}
+                  onCellPress={canEdit ? onCellPress : undefined}
+                  onBookingPress={onBookingPress}
+                />
                 {blocks}
               </DragLayer>
             </Animated.ScrollView>

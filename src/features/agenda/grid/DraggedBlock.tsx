@@ -14,7 +14,7 @@ import { formatTime } from '@/utils/dates';
 import { playSelectionHaptic } from '@/utils/haptics';
 import type { BookingFrame } from '../timeline/booking-frames';
 import { toTimeMs } from '../timeline/time-scale';
-import { BookingCard } from './BookingCard';
+import { BlockContent } from './BlockContent';
 import type { DayLayout } from './day-layout';
 import type { GridPosition } from './drag-target';
 
@@ -27,7 +27,7 @@ interface DraggedBlockProps {
 const SNAP_ANIMATION = { duration: 80 };
 const TIME_LABEL_HEIGHT = 28;
 
-/** The lifted copy of a block with its new start time, and a veil over the original. */
+/** The lifted copy of a block with its new start time, and an overlay over the original. */
 export function DraggedBlock({
   frame,
   layout: { scale, columnWidth },
@@ -62,13 +62,13 @@ export function DraggedBlock({
 
   return (
     <>
-      <View style={[styles.veil, { left, top, width, height }]} />
+      <View style={[styles.overlay, { left, top, width, height }]} />
       <Animated.View
         aria-hidden
         testID="dragged-block"
         style={[styles.block, { width: columnWidth, height }, positionStyle]}
       >
-        <BookingCard frame={frame} isTimeHidden />
+        <BlockContent frame={frame} isTimeHidden />
         <View style={[styles.timeLabel, { top: labelTop }]}>
           <AppText
             variant="label"
@@ -85,7 +85,7 @@ export function DraggedBlock({
 }
 
 const useStyles = createStyleHook(({ palette }) => ({
-  veil: {
+  overlay: {
     position: 'absolute',
     opacity: 0.65,
     backgroundColor: palette.surface,

@@ -10,11 +10,14 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { TimeRange } from '@/services/api/generated';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { useAppTheme } from '@/theme/theme';
 import { radius } from '@/theme/tokens';
+import { toVerticalFrame } from '../timeline/time-scale';
 import type { DayLayout } from './day-layout';
 import {
+  findTouchedFrameIndex,
   getColumnIndex,
   getGridMetrics,
   toAgendaSlot,
@@ -24,35 +27,54 @@ import {
 
 interface EmptyCellsProps {
   layout: DayLayout;
+  opening: TimeRange | null;
   slotStepMin: number;
-  onPress(slot: AgendaSlot): void;
+  /** Omitted while the agenda is read-only. */
+  onCellPress?(slot: AgendaSlot): void;
+  onBookingPress(bookingId: string): void;
 }
 
 const MAX_TAP_DISTANCE = 10;
 
-/** The tappable background of the columns: one gesture instead of a control per cell. */
+/**
+ * The tappable background of the columns: one gesture instead of a control per
+ * cell. It also takes taps just outside a short block, since `hitSlop` would
+ * cover the adjacent block and Android's gesture handler ignores it.
+ */
 export function EmptyCells({
   layout,
+  opening,
   slotStepMin,
-  onPress,
+  onCellPress,
+  onBookingPress,
 }: EmptyCellsProps): ReactNode {
   const styles = useStyles();
   const { palette } = useAppTheme();
   const metrics = getGridMetrics(layout, slotStepMin);
   const { columnWidth, stepHeight } = metrics;
+  const openingTop = opening ? toVerticalFrame(layout.scale, opening).top : 0;
+  const frames = layout.frames.map(({ booking, ...frame }) => ({
+    ...frame,
+    bookingId: booking.id,
+  }));
+  const canPressCell = onCellPress !== undefined;
   const pressedCell = useSharedValue<GridPosition>({ columnIndex: 0, top: 0 });
   const opacity = useSharedValue(0);
 
   const handlePress = (cell: GridPosition): void =>
-    onPress(toAgendaSlot(layout, cell));
+    onCellPress?.(toAgendaSlot(layout, cell));
   const gesture = Gesture.Tap()
     .withTestId('empty-cell-tap')
     .maxDistance(MAX_TAP_DISTANCE)
     .onEnd(({ x, y }, isSuccessful) => {
       if (!isSuccessful) return;
+      const frame = frames[findTouchedFrameIndex(frames, { x, y })];
+      if (frame) scheduleOnRN(onBookingPress, frame.bookingId);
+      if (frame || !canPressCell) return;
+      const stepIndex = Math.floor((y - openingTop) / stepHeight);
       const cell = {
         columnIndex: getColumnIndex(metrics, x),
-        top: Math.floor(y / stepHeight) * stepHeight,
+        top: Math.max(0, openingTop + stepIndex * stepHeight),
       };
       pressedCell.set(cell);
       opacity.set(

@@ -1,9 +1,9 @@
 import type { AgendaDay, AgendaResource } from '@/services/api/generated';
+import { MINUTE_MS } from '@/utils/dates';
 import { layOutBookings, type BookingFrame } from '../timeline/booking-frames';
 import {
   createTimeScale,
   getHourRange,
-  MINUTE_MS,
   type TimeScale,
 } from '../timeline/time-scale';
 

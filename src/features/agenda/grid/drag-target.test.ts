@@ -1,4 +1,4 @@
-import { getDropPosition } from './drag-target';
+import { findTouchedFrameIndex, getDropPosition } from './drag-target';
 
 const METRICS = {
   columnWidth: 100,
@@ -24,3 +24,18 @@ test.each([
 ])('a drop %s', (_title, distance, expectedPosition) => {
   expect(getDropPosition(METRICS, FRAME, distance)).toEqual(expectedPosition);
 });
+
+test.each([
+  [93, -1],
+  [95, 0],
+  [133, 1],
+  [169, 1],
+  [171, -1],
+])(
+  'a tap at %i beside two adjacent short blocks finds index %i',
+  (y, expectedIndex) => {
+    const frames = [100, 132].map((top) => ({ ...FRAME, top, height: 32 }));
+
+    expect(findTouchedFrameIndex(frames, { x: 150, y })).toBe(expectedIndex);
+  },
+);

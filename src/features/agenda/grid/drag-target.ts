@@ -1,4 +1,5 @@
 import type { AgendaResource, PanelBooking } from '@/services/api/generated';
+import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 import type { Frame } from '../timeline/booking-frames';
 import { toTimeMs } from '../timeline/time-scale';
 import type { DayLayout } from './day-layout';
@@ -23,7 +24,7 @@ export interface AgendaSlot {
 }
 
 /** The plain numbers of a layout that worklets need. */
-export interface GridMetrics {
+interface GridMetrics {
   columnWidth: number;
   columnCount: number;
   height: number;
@@ -65,6 +66,18 @@ export function findFrameIndex(frames: Frame[], { x, y }: Point): number {
     ({ left, top, width, height }) =>
       x >= left && x < left + width && y >= top && y < top + height,
   );
+}
+
+/** The frame at `point`, or else one that reaches it when extended to the minimum touch height. */
+export function findTouchedFrameIndex(frames: Frame[], point: Point): number {
+  'worklet';
+  const index = findFrameIndex(frames, point);
+  if (index >= 0) return index;
+  const extendedFrames = frames.map(({ left, top, width, height }) => {
+    const margin = Math.max(0, (MIN_TOUCH_SIZE - height) / 2);
+    return { left, top: top - margin, width, height: height + 2 * margin };
+  });
+  return findFrameIndex(extendedFrames, point);
 }
 
 export function getColumnIndex(metrics: GridMetrics, x: number): number {

@@ -6,6 +6,8 @@ import { View, StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { requestConfirmation } from '@/components/confirmation-store';
 import { showToast } from '@/components/toast-store';
+import { confirmSkipWeek } from '@/features/series/confirm-skip-week';
+import { i18n } from '@/i18n';
 import type {
   BookingStatus,
   PanelBookingDetail,
@@ -13,13 +15,26 @@ import type {
 import { updatePanelBookingMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { spacing } from '@/theme/tokens';
 import { formatDateTime } from '@/utils/dates';
-import { getCustomerLabel } from '../booking-presentation';
+import { formatCustomerLabel } from '../booking-presentation';
 import { isMovable } from '../grid/drag-target';
 
 interface BookingActionsProps {
   booking: PanelBookingDetail;
   onMove(): void;
   onStatusChanged(): void;
+}
+
+function confirmCancellation(booking: PanelBookingDetail): Promise<boolean> {
+  return requestConfirmation({
+    title: i18n.t('agenda.cancelDialog.title'),
+    message: i18n.t('agenda.cancelDialog.message', {
+      name: formatCustomerLabel(booking),
+      time: formatDateTime(booking.start),
+    }),
+    confirmLabel: i18n.t('agenda.cancelDialog.confirm'),
+    cancelLabel: i18n.t('agenda.keepBooking'),
+    isDestructive: true,
+  });
 }
 
 /** A button for each change that the server allows now. */
@@ -38,24 +53,19 @@ export function BookingActions({
       { path: { businessId, bookingId }, body: { status } },
       {
         onSuccess() {
-          showToast(t(`agenda.statusChanged.${status}`));
+          const isSkipped = seriesId && status === 'cancelled';
+          showToast(
+            t(
+              isSkipped ? 'series.skip.done' : `agenda.statusChanged.${status}`,
+            ),
+          );
           onStatusChanged();
         },
       },
     );
   const cancelBooking = async (): Promise<void> => {
-    const dialog = seriesId ? 'skipDialog' : 'cancelDialog';
-    const isConfirmed = await requestConfirmation({
-      title: t(`agenda.${dialog}.title`),
-      message: t(`agenda.${dialog}.message`, {
-        name: getCustomerLabel(booking),
-        time: formatDateTime(booking.start),
-      }),
-      confirmLabel: t(`agenda.${dialog}.confirm`),
-      cancelLabel: t('agenda.keepBooking'),
-      isDestructive: true,
-    });
-    if (isConfirmed) setStatus('cancelled');
+    const confirm = seriesId ? confirmSkipWeek : confirmCancellation;
+    if (await confirm(booking)) setStatus('cancelled');
   };
 
   const renderStatusButton = (

@@ -11,9 +11,11 @@ import { PriceBreakdown } from '@/components/PriceBreakdown';
 import type { PanelBooking } from '@/services/api/generated';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { spacing } from '@/theme/tokens';
-import { formatDate, formatTimeRange } from '@/utils/dates';
+import { formatTimeRange } from '@/utils/dates';
 import { joinDetails } from '@/utils/join-details';
 import {
+  formatBookingDate,
+  formatOrigin,
   getBookingOrigin,
   ORIGIN_APPEARANCES,
   STATUS_APPEARANCES,
@@ -48,7 +50,7 @@ export function BookingSummary({
           />
         </View>
         <AppText variant="bodySmall" color="muted">
-          {joinDetails(formatDate(booking.businessDate), booking.resourceName)}
+          {joinDetails(formatBookingDate(booking), booking.resourceName)}
         </AppText>
       </View>
       <PriceBreakdown
@@ -57,7 +59,7 @@ export function BookingSummary({
       />
       <View style={styles.footer}>
         <Badge
-          label={t(`agenda.source.${origin}`)}
+          label={formatOrigin(origin)}
           tone="neutral"
           icon={ORIGIN_APPEARANCES[origin].icon}
         />

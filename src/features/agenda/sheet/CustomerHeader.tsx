@@ -14,8 +14,9 @@ import { i18n } from '@/i18n';
 import type { PanelBooking } from '@/services/api/generated';
 import { useAppTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
+import { joinDetails } from '@/utils/join-details';
 import { callPhone } from '@/utils/links';
-import { getCustomerLabel } from '../booking-presentation';
+import { formatCustomerLabel } from '../booking-presentation';
 
 interface CustomerHistory {
   visitCount: number;
@@ -31,7 +32,10 @@ interface CustomerHeaderProps {
 
 function formatHistory({ visitCount, noShowCount }: CustomerHistory): string {
   if (visitCount + noShowCount === 0) return i18n.t('agenda.sheet.firstVisit');
-  return i18n.t('agenda.sheet.history', { count: visitCount, noShowCount });
+  return joinDetails(
+    i18n.t('customers.visitCount', { count: visitCount }),
+    noShowCount > 0 && i18n.t('customers.noShowCount', { count: noShowCount }),
+  );
 }
 
 export function CustomerHeader({
@@ -43,7 +47,7 @@ export function CustomerHeader({
   const { palette } = useAppTheme();
   const canOpenCustomer = usePanel().hasPermission('customers');
   const { customerId, customerName, customerPhone } = booking;
-  const name = getCustomerLabel(booking);
+  const name = formatCustomerLabel(booking);
   const historyText = history ? formatHistory(history) : ' ';
   const openCustomer = (): void => {
     onLeave();

@@ -16,7 +16,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 /** 1 is a swipe to the next period, -1 to the previous one. */
 export type SwipeDirection = 1 | -1;
 
-export interface HorizontalScroller {
+interface HorizontalScroller {
   gesture: NativeGesture;
   offset: SharedValue<number>;
   maxOffset: number;

@@ -3,12 +3,13 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { typography } from '@/theme/tokens';
-import { formatTime } from '@/utils/dates';
-import { HOUR_MS, type TimeScale } from './time-scale';
+import { formatTime, HOUR_MS } from '@/utils/dates';
+import { type TimeScale } from './time-scale';
 
 export const TIME_AXIS_WIDTH = 52;
 
-const MIN_LABEL_DISTANCE = 17;
+// Half of the now line's label, plus an hour's label below its line at the largest text size.
+const MIN_LABEL_DISTANCE = 24;
 
 interface TimeAxisProps {
   scale: TimeScale;

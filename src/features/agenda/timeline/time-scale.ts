@@ -1,11 +1,8 @@
 import type { AgendaDay, TimeRange } from '@/services/api/generated';
-import { toInstant } from '@/utils/dates';
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
+import { HOUR_MS, MINUTE_MS, toInstant } from '@/utils/dates';
 
 /** Whole hours since a business date's midnight; `endHour` can exceed 24. */
-export interface HourRange {
+interface HourRange {
   startHour: number;
   endHour: number;
 }

@@ -8,30 +8,31 @@ import { SlotGrid } from '@/components/slots/SlotGrid';
 import { SlotGridSkeleton } from '@/components/slots/SlotGridSkeleton';
 import { getErrorCode } from '@/services/api/errors';
 import type { PanelSlotGrid } from '@/services/api/generated';
-import { getToday } from '@/utils/dates';
 
-interface DaySlotsProps {
+interface DaySlotGridProps {
   query: UseQueryResult<PanelSlotGrid, unknown>;
+  currentDate: string;
   selectedStart: string | undefined;
   onSelect(start: string): void;
 }
 
-/** One date's slots. Today's past slots are hidden unless selected; an earlier date shows all of its own. */
-export function DaySlots({
+/** One date's slots. The past slots of `currentDate` are hidden unless selected; an earlier date shows all of its own. */
+export function DaySlotGrid({
   query,
+  currentDate,
   selectedStart,
   onSelect,
-}: DaySlotsProps): ReactNode {
+}: DaySlotGridProps): ReactNode {
   const { t } = useTranslation();
   if (getErrorCode(query.error) === 'validation_failed') {
-    return <Callout tone="red" message={t('manualBooking.time.tooLong')} />;
+    return <Callout tone="red" message={t('booking.tooLong')} />;
   }
   return (
     <QueryContent query={query} skeleton={<SlotGridSkeleton />}>
       {({ date, isClosed, slots }) => {
         const visibleSlots = slots.filter(
           ({ isPast, start }) =>
-            !isPast || start === selectedStart || date < getToday(),
+            !isPast || start === selectedStart || date < currentDate,
         );
         return (
           <>

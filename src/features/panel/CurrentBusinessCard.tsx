@@ -15,7 +15,7 @@ import { describeMembership } from './describe-membership';
 import { usePanel } from './panel-context';
 
 /** The open business and the caller's role in it; opens the business switcher. */
-export function BusinessCard(): ReactNode {
+export function CurrentBusinessCard(): ReactNode {
   const { t } = useTranslation();
   const { palette } = useAppTheme();
   const panel = usePanel();

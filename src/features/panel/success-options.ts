@@ -1,4 +1,3 @@
-import { requestConfirmation } from '@/components/confirmation-store';
 import { showToast } from '@/components/toast-store';
 import { i18n } from '@/i18n';
 
@@ -13,13 +12,4 @@ export function createSuccessOptions(
       onClose();
     },
   };
-}
-
-export function confirmDeletion(message: string): Promise<boolean> {
-  return requestConfirmation({
-    title: i18n.t('catalog.deleteTitle'),
-    message,
-    confirmLabel: i18n.t('common.delete'),
-    isDestructive: true,
-  });
 }

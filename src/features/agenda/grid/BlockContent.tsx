@@ -7,7 +7,7 @@ import { formatTimeRange } from '@/utils/dates';
 import {
   formatServiceNames,
   getBookingAppearance,
-  getCustomerLabel,
+  formatCustomerLabel,
 } from '../booking-presentation';
 import type { BookingFrame } from '../timeline/booking-frames';
 
@@ -17,16 +17,16 @@ export const MAX_GRID_FONT_SCALE = 1.5;
 const VERTICAL_INSET = 8;
 const MIN_WIDTH_WITH_TIME = 104;
 
-interface BookingCardProps {
+interface BlockContentProps {
   frame: BookingFrame;
   isTimeHidden?: boolean;
 }
 
 /** A booking's colored card, with as many lines as its frame has room for. */
-export function BookingCard({
+export function BlockContent({
   frame,
   isTimeHidden,
-}: BookingCardProps): ReactNode {
+}: BlockContentProps): ReactNode {
   const { booking } = frame;
   const { tone, icon: Icon } = getBookingAppearance(booking);
   const colors = useAppTheme().palette.tones[tone];
@@ -54,7 +54,7 @@ export function BookingCard({
     >
       <View style={styles.titleRow}>
         <AppText {...textProps} weight="semibold" style={styles.title}>
-          {getCustomerLabel(booking)}
+          {formatCustomerLabel(booking)}
         </AppText>
         <Icon size={12} color={colors.foreground} />
       </View>

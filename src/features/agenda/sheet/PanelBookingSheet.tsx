@@ -22,7 +22,7 @@ import { BookingActions } from './BookingActions';
 import { BookingSummary } from './BookingSummary';
 import { CustomerHeader } from './CustomerHeader';
 
-interface BookingSheetProps {
+interface PanelBookingSheetProps {
   bookingId: string;
   /** The agenda's copy, shown until the detail loads and while offline. */
   listedBooking: PanelBooking | undefined;
@@ -31,11 +31,11 @@ interface BookingSheetProps {
 
 const ACTIONS_HEIGHT = CONTROL_HEIGHT + spacing.sm + MIN_TOUCH_SIZE;
 
-export function BookingSheet({
+export function PanelBookingSheet({
   bookingId,
   listedBooking,
   onClose,
-}: BookingSheetProps): ReactNode {
+}: PanelBookingSheetProps): ReactNode {
   const { t } = useTranslation();
   const { businessId, hasPermission } = usePanel();
   const isOnline = useIsOnline();
@@ -45,14 +45,19 @@ export function BookingSheet({
   );
   const detail = detailQuery.data;
   const booking = listedBooking ?? detail;
+  const closeForm = (): void => setForm(undefined);
 
   if (booking && form === 'move') {
-    return <MoveBookingSheet booking={booking} onClose={onClose} />;
+    return (
+      <MoveBookingSheet
+        booking={booking}
+        onMoved={onClose}
+        onClose={closeForm}
+      />
+    );
   }
   if (booking && form === 'edit') {
-    return (
-      <EditBookingSheet booking={booking} onClose={() => setForm(undefined)} />
-    );
+    return <EditBookingSheet booking={booking} onClose={closeForm} />;
   }
 
   const renderActions = (): ReactNode => {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Field, type FieldProps } from '@/components/Field';
-import { Row } from '@/components/Row';
+import { Field, type FieldProps } from './Field';
+import { Row } from './Row';
 
 interface ChipFieldProps extends FieldProps {
   gap?: 'xs' | 'sm';

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
+import { IconTile } from './IconTile';
+import { ListRow } from './ListRow';
 
 interface AddRowProps {
   label: string;

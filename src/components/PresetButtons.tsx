@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/Button';
+import { Button } from './Button';
 import { ChipField } from './ChipField';
 
 interface PresetButtonsProps<Preset> {

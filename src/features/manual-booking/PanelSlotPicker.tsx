@@ -10,37 +10,43 @@ import { DatePickerSheet } from '@/components/DatePickerSheet';
 import { Row } from '@/components/Row';
 import { DateStrip } from '@/components/slots/DateStrip';
 import { TimePickerSheet } from '@/components/TimePickerSheet';
+import { useCurrentBusinessDate } from '@/features/agenda/use-agenda-week';
+import { useCatalogQuery } from '@/features/catalog/use-catalog-query';
+import { getCalendarDate } from '@/features/hours/weekly-hours';
 import type { PanelSlotGrid } from '@/services/api/generated';
 import { spacing } from '@/theme/tokens';
-import { formatTime, getToday } from '@/utils/dates';
+import { formatTime, toInstant } from '@/utils/dates';
 import {
   getCurrentStart,
   listStripDates,
-  toBusinessInstant,
   type BookingTime,
 } from './booking-time';
-import { DaySlots } from './DaySlots';
+import { DaySlotGrid } from './DaySlotGrid';
 
-interface SlotPickerProps {
+interface PanelSlotPickerProps {
   time: BookingTime;
   slotsQuery: UseQueryResult<PanelSlotGrid, unknown>;
   onChange(time: BookingTime): void;
 }
 
 /** A date strip and its slot grid, with pickers for any other date and time. */
-export function SlotPicker({
+export function PanelSlotPicker({
   time: { date, start },
   slotsQuery,
   onChange,
-}: SlotPickerProps): ReactNode {
+}: PanelSlotPickerProps): ReactNode {
   const { t } = useTranslation();
   const [openPicker, setOpenPicker] = useState<'date' | 'time' | null>(null);
   const closePicker = (): void => setOpenPicker(null);
+  const currentDate = useCurrentBusinessDate();
+  const weeklyHours = useCatalogQuery().data?.weeklyHours;
 
   return (
     <>
       <DateStrip
-        days={listStripDates(date).map((stripDate) => ({ date: stripDate }))}
+        days={listStripDates(date, currentDate).map((stripDate) => ({
+          date: stripDate,
+        }))}
         selectedDate={date}
         onSelect={(selectedDate) => onChange({ date: selectedDate })}
         trailing={
@@ -55,7 +61,7 @@ export function SlotPicker({
         }
       />
       <Row gap="sm" style={styles.shortcuts}>
-        {date === getToday() && (
+        {date === currentDate && (
           <Button
             label={t('manualBooking.time.now')}
             icon={Zap}
@@ -70,12 +76,14 @@ export function SlotPicker({
           icon={Clock}
           variant="tonal"
           isCompact
+          isDisabled={!weeklyHours}
           onPress={() => setOpenPicker('time')}
           style={styles.shortcut}
         />
       </Row>
-      <DaySlots
+      <DaySlotGrid
         query={slotsQuery}
+        currentDate={currentDate}
         selectedStart={start}
         onSelect={(selectedStart) => onChange({ date, start: selectedStart })}
       />
@@ -89,17 +97,16 @@ export function SlotPicker({
           onClose={closePicker}
         />
       )}
-      {openPicker === 'time' && (
+      {openPicker === 'time' && weeklyHours && (
         <TimePickerSheet
           title={t('manualBooking.time.otherTime')}
           initialTime={formatTime(start ?? getCurrentStart())}
           onSelect={(pickedTime) =>
             onChange({
               date,
-              start: toBusinessInstant(
-                date,
+              start: toInstant(
+                getCalendarDate(weeklyHours, date, pickedTime),
                 pickedTime,
-                slotsQuery.data?.slots ?? [],
               ),
             })
           }

@@ -1,6 +1,7 @@
 import { i18n } from '@/i18n';
 import type { Series, SeriesOccurrence } from '@/services/api/generated';
 import { formatDate, formatWeekday } from '@/utils/dates';
+import { joinDetails } from '@/utils/join-details';
 import { formatPrice } from '@/utils/money';
 
 const MAX_LISTED_CONFLICT_COUNT = 8;
@@ -19,7 +20,7 @@ export function formatSelection({
   resourceName,
   serviceNames,
 }: Series): string {
-  return `${resourceName} · ${serviceNames.join(', ')}`;
+  return joinDetails(resourceName, serviceNames.join(', '));
 }
 
 export function formatAgreedPrice({ agreedPriceKurus }: Series): string {
@@ -38,7 +39,7 @@ export function formatEnd({ endDate }: Series): string {
 export function formatConflicts(occurrences: SeriesOccurrence[]): string {
   const lines = occurrences.flatMap(({ date, conflict }) =>
     conflict
-      ? `${formatDate(date)} · ${i18n.t(`series.conflicts.${conflict}`)}`
+      ? joinDetails(formatDate(date), i18n.t(`series.conflicts.${conflict}`))
       : [],
   );
   const otherCount = lines.length - MAX_LISTED_CONFLICT_COUNT;
