@@ -7,30 +7,32 @@ import {
 } from '@/features/agenda/booking-presentation';
 import type { BookingFrame } from '@/features/agenda/timeline/booking-frames';
 import { useAppTheme } from '@/theme/theme';
+import { getInitials } from '@/utils/text';
 
 const GAP = 1;
 const MIN_WIDTH_WITH_NAME = 32;
-const MIN_SIZE_WITH_ICON = 13;
+const MIN_CONTENT_SIZE = 12;
 const LINE_HEIGHT = 12;
 
-/** A booking in the week grid: a name where it fits, else an icon, else a bar. */
+/** A booking in the week grid: a name or an initial and an icon, as far as they fit. */
 export function WeekBlock({ frame }: { frame: BookingFrame }): ReactNode {
   const { booking, left, top, width, height } = frame;
   const { tone, icon: Icon } = getBookingAppearance(booking);
   const colors = useAppTheme().palette.tones[tone];
-  const hasName = width >= MIN_WIDTH_WITH_NAME && height > LINE_HEIGHT;
+  const isWide = width >= MIN_WIDTH_WITH_NAME;
   // A confirmed app booking has no icon, so that the others stand out in a full week.
   const isConfirmedAppBooking =
     booking.status === 'confirmed' && booking.source === 'app';
-  const hasRoomForIcon = hasName
-    ? height > 2 * LINE_HEIGHT + 2
-    : Math.min(width, height) >= MIN_SIZE_WITH_ICON;
+  const hasOneLine = Math.min(width, height) >= MIN_CONTENT_SIZE;
+  const hasTwoLines = hasOneLine && height > 2 * LINE_HEIGHT + 2;
+  const hasIcon = !isConfirmedAppBooking && (isWide ? hasTwoLines : hasOneLine);
+  const hasName = hasIcon ? hasTwoLines : hasOneLine;
 
   return (
     <View
       style={[
         styles.block,
-        hasName ? styles.named : styles.narrow,
+        isWide ? styles.named : styles.narrow,
         {
           left,
           top: top + GAP,
@@ -50,12 +52,12 @@ export function WeekBlock({ frame }: { frame: BookingFrame }): ReactNode {
           allowFontScaling={false}
           style={styles.name}
         >
-          {formatCustomerLabel(booking).split(' ')[0]}
+          {isWide
+            ? formatCustomerLabel(booking).split(' ')[0]
+            : getInitials(booking.customerName).charAt(0)}
         </AppText>
       )}
-      {hasRoomForIcon && !isConfirmedAppBooking && (
-        <Icon size={9} color={colors.foreground} />
-      )}
+      {hasIcon && <Icon size={9} color={colors.foreground} />}
     </View>
   );
 }

@@ -146,7 +146,7 @@ test('a service deleted by another member is not created again by its open edito
     [`GET ${PANEL_PATH}/catalog`]: { ...CATALOG, services: [] },
   });
   await act(() => queryClient.invalidateQueries());
-  await screen.findByText('No services yet');
+  await screen.findByText('No services yet', { includeHiddenElements: true });
 
   await pressControl('Save');
 

@@ -6,6 +6,7 @@ import { IconTile } from '@/components/IconTile';
 import type { Catalog, Service } from '@/services/api/generated';
 import { joinDetails } from '@/utils/join-details';
 import { formatPrice } from '@/utils/money';
+import { formatServiceDuration } from '@/utils/service-duration';
 import { CatalogCard } from './CatalogCard';
 import { SERVICE_ICONS } from './service-icons';
 
@@ -28,14 +29,13 @@ export function ServiceCard({
     performers.length > 1 && performers.length === resources.length
       ? t(`catalog.resources.${businessType}.all`)
       : performers.map(({ name }) => name).join(', ');
-  const durationText = t('common.duration', { minutes: service.durationMin });
   const ruleCount = service.priceRules.length;
 
   return (
     <CatalogCard
       leading={<IconTile icon={SERVICE_ICONS[businessType]} />}
       title={service.name}
-      subtitle={joinDetails(durationText, performerText)}
+      subtitle={joinDetails(formatServiceDuration(service), performerText)}
       price={formatPrice(service.priceKurus)}
       badge={
         performers.length === 0 ? (

@@ -1,3 +1,4 @@
+import { Stack } from '@test/router-mock';
 import { screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { createErrorReply, mockApi } from '@test/api-mock';
@@ -136,4 +137,10 @@ test('stays on the last step when the account owns too many businesses', async (
     await screen.findByText(/cannot own more businesses/),
   ).toBeOnTheScreen();
   expect(screen.getByText('Services and prices')).toBeOnTheScreen();
+});
+
+test('the back swipe is off after the first step', async () => {
+  await pressControl('Pitch');
+
+  expect(Stack.Screen.mock.lastCall[0].options.gestureEnabled).toBe(false);
 });

@@ -12,6 +12,7 @@ import { ServiceSheet } from '@/features/catalog/ServiceSheet';
 import { useListEditor } from '@/hooks/use-list-editor';
 import { joinDetails } from '@/utils/join-details';
 import { formatPrice } from '@/utils/money';
+import { formatServiceDuration } from '@/utils/service-duration';
 import { listServicePresets, type BusinessSetup } from './presets';
 
 interface ServicesStepProps {
@@ -40,7 +41,7 @@ export function ServicesStep({
             leading={<IconTile icon={SERVICE_ICONS[type]} />}
             title={name}
             subtitle={joinDetails(
-              t('common.duration', { minutes: durationMin }),
+              formatServiceDuration({ name, durationMin }),
               formatPrice(priceKurus),
             )}
             onPress={() => startEditing(index)}

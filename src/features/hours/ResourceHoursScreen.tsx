@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorActions } from '@/components/EditorActions';
-import { EmptyState } from '@/components/EmptyState';
+import { NotFoundState } from '@/components/NotFoundState';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
@@ -12,7 +11,6 @@ import { showToast } from '@/components/toast-store';
 import { useCatalogQuery } from '@/features/catalog/use-catalog-query';
 import { usePanel } from '@/features/panel/panel-context';
 import { setResourceHoursMutation } from '@/services/api/generated/@tanstack/react-query.gen';
-import { navigateBack } from '@/utils/navigation';
 import { checkWeeklyHours } from './check-weekly-hours';
 import { ResourceHoursEditor, type ResourceHours } from './ResourceHoursEditor';
 import { useAffectedBookings } from './use-affected-bookings';
@@ -64,13 +62,7 @@ export function ResourceHoursScreen(): ReactNode {
                 onChange={draft.setValue}
               />
             ) : (
-              <EmptyState
-                icon={SearchX}
-                tone="neutral"
-                title={t('common.states.notFoundTitle')}
-                hint={t('errors.not_found')}
-                action={{ label: t('common.back'), onPress: navigateBack }}
-              />
+              <NotFoundState />
             )
           }
         </QueryContent>

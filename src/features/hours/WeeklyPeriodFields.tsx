@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Chip } from '@/components/Chip';
-import { ChipField } from '@/components/ChipField';
-import { spacing } from '@/theme/tokens';
-import { formatWeekday, WEEKDAYS } from '@/utils/dates';
-import { TimeRangeFields } from './TimeRangeFields';
+import { WeekdayField } from '@/components/WeekdayField';
 import { toggleItem } from '@/utils/toggle-item';
+import { TimeRangeFields } from './TimeRangeFields';
 import type { WeeklyPeriod } from './weekly-period';
 
 interface WeeklyPeriodFieldsProps {
@@ -24,25 +20,15 @@ export function WeeklyPeriodFields({
   const hasWeekdays = value.weekdays.length > 0;
   return (
     <>
-      <ChipField
+      <WeekdayField
+        role="checkbox"
         label={t('hours.weekdays.label')}
         error={hasWeekdays ? undefined : error}
-        gap="xs"
-      >
-        {WEEKDAYS.map((day) => (
-          <Chip
-            key={day}
-            role="checkbox"
-            label={formatWeekday(day, 'weekdayShort')}
-            aria-label={formatWeekday(day)}
-            style={styles.weekday}
-            isSelected={value.weekdays.includes(day)}
-            onPress={() =>
-              onChange({ ...value, weekdays: toggleItem(value.weekdays, day) })
-            }
-          />
-        ))}
-      </ChipField>
+        selectedWeekdays={value.weekdays}
+        onPress={(weekday) =>
+          onChange({ ...value, weekdays: toggleItem(value.weekdays, weekday) })
+        }
+      />
       <TimeRangeFields
         value={value}
         onChange={(range) => onChange({ ...value, ...range })}
@@ -51,7 +37,3 @@ export function WeeklyPeriodFields({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  weekday: { paddingHorizontal: spacing.xs },
-});

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '@/components/ChoiceRow';
 import { ListGroup } from '@/components/ListGroup';
 import { usePanel } from '@/features/panel/panel-context';
 import type { BookedService } from '@/services/api/generated';
 import { joinDetails } from '@/utils/join-details';
 import { formatPrice } from '@/utils/money';
+import { formatServiceDuration } from '@/utils/service-duration';
 import { toggleItem } from '@/utils/toggle-item';
 
 interface ServiceChoicesProps {
@@ -20,7 +20,6 @@ export function ServiceChoices({
   selectedIds,
   onChange,
 }: ServiceChoicesProps): ReactNode {
-  const { t } = useTranslation();
   const isSingleChoice = usePanel().businessType === 'pitch';
   return (
     <ListGroup>
@@ -30,7 +29,7 @@ export function ServiceChoices({
           role={isSingleChoice ? 'radio' : 'checkbox'}
           title={name}
           subtitle={joinDetails(
-            t('common.duration', { minutes: durationMin }),
+            formatServiceDuration({ name, durationMin }),
             formatPrice(priceKurus),
           )}
           isChecked={selectedIds.includes(id)}

@@ -5,7 +5,6 @@ import { Callout } from '@/components/Callout';
 import { Sheet } from '@/components/Sheet';
 import { SERVICE_ICONS } from '@/features/catalog/service-icons';
 import type { Catalog } from '@/services/api/generated';
-import { joinDetails } from '@/utils/join-details';
 import { listOfferedServices, type Selection } from './selection';
 import { SelectorCard } from './SelectorCard';
 import { ServiceChoices } from './ServiceChoices';
@@ -40,8 +39,8 @@ export function ServiceSelector({
           services.map(({ name }) => name).join(', ') || t('common.select')
         }
         detail={
-          minutes > 0
-            ? joinDetails(label, t('common.duration', { minutes }))
+          minutes > 0 && !isPitch
+            ? t('common.duration', { minutes })
             : undefined
         }
         onPress={() => setIsOpen(true)}

@@ -10,6 +10,7 @@ import { Fab } from '@/components/Fab';
 import { NoSearchResults } from '@/components/NoSearchResults';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
 import { SearchField } from '@/components/SearchField';
 import { SectionHeader } from '@/components/SectionHeader';
 import { StackHeader } from '@/components/StackHeader';
@@ -32,6 +33,7 @@ export function SeriesScreen(): ReactNode {
   const { t } = useTranslation();
   const { path, businessName } = usePanel();
   const query = useQuery(listSeriesOptions({ path }));
+  const refreshControl = useRefreshControl(query.refetch);
   const [search, setSearch] = useState('');
   const [openSeries, setOpenSeries] = useState<Series | null>(null);
   const allSeries = query.data?.items ?? [];
@@ -52,23 +54,26 @@ export function SeriesScreen(): ReactNode {
           />
         </View>
       )}
-      <FlashList
-        data={visibleSeries}
-        keyExtractor={({ id }) => id}
-        contentContainerStyle={styles.list}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={useRefreshControl(query.refetch)}
-        renderItem={({ item, index }) => (
-          <View style={styles.item}>
-            {item.weekday !== visibleSeries[index - 1]?.weekday && (
-              <SectionHeader title={formatWeekday(item.weekday)} />
-            )}
-            <SeriesCard series={item} onPress={() => setOpenSeries(item)} />
-          </View>
-        )}
-        ListEmptyComponent={
+      {visibleSeries.length > 0 ? (
+        <FlashList
+          data={visibleSeries}
+          keyExtractor={({ id }) => id}
+          contentContainerStyle={styles.list}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshControl={refreshControl}
+          renderItem={({ item, index }) => (
+            <View style={styles.item}>
+              {item.weekday !== visibleSeries[index - 1]?.weekday && (
+                <SectionHeader title={formatWeekday(item.weekday)} />
+              )}
+              <SeriesCard series={item} onPress={() => setOpenSeries(item)} />
+            </View>
+          )}
+        />
+      ) : (
+        <ScrollContent onRefresh={query.refetch}>
           <QueryContent query={query}>
             {() =>
               hasSeries ? (
@@ -87,8 +92,8 @@ export function SeriesScreen(): ReactNode {
               )
             }
           </QueryContent>
-        }
-      />
+        </ScrollContent>
+      )}
       {hasSeries && <Fab label={t('series.new')} onPress={openNewSeries} />}
       {openSeries && (
         <SeriesSheet series={openSeries} onClose={() => setOpenSeries(null)} />

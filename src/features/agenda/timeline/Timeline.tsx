@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { View, StyleSheet } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Animated, {
   type AnimatedRef,
   type ScrollHandlerProcessed,
@@ -9,7 +9,11 @@ import { useNow } from '@/hooks/use-now';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { spacing } from '@/theme/tokens';
 import { NowLine, type NowLineColumn } from './NowLine';
-import { getNowOffset, type TimeScale } from './time-scale';
+import {
+  getInitialScrollOffset,
+  getNowOffset,
+  type TimeScale,
+} from './time-scale';
 import { TIME_AXIS_WIDTH, TimeAxis } from './TimeAxis';
 
 /** Keeps the first and the last hour's label inside the scroll view. */
@@ -42,11 +46,17 @@ export function Timeline({
 }: TimelineProps): ReactNode {
   const nowMs = useNow(NOW_INTERVAL_MS);
   const nowOffset = getNowOffset(scale, nowMs);
+  const paddingBottom = hasFloatingButton ? FAB_CLEARANCE : TIMELINE_PADDING;
   const hasScrolledRef = useRef(false);
-  const scrollToInitialOffset = (): void => {
-    if (hasScrolledRef.current) return;
+  const scrollToInitialOffset = ({ nativeEvent }: LayoutChangeEvent): void => {
+    const viewportHeight = nativeEvent.layout.height;
+    if (hasScrolledRef.current || viewportHeight === 0) return;
     hasScrolledRef.current = true;
-    const y = Math.max(0, (nowOffset ?? firstBookingOffset) - scale.hourHeight);
+    const y = getInitialScrollOffset(
+      scale,
+      nowOffset ?? firstBookingOffset,
+      viewportHeight - TIMELINE_PADDING - paddingBottom,
+    );
     scrollRef.current?.scrollTo({ y, animated: false });
   };
 
@@ -55,11 +65,11 @@ export function Timeline({
       ref={scrollRef}
       refreshControl={useRefreshControl(onRefresh)}
       onScroll={onScroll}
-      onContentSizeChange={scrollToInitialOffset}
+      onLayout={scrollToInitialOffset}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{
         paddingTop: TIMELINE_PADDING,
-        paddingBottom: hasFloatingButton ? FAB_CLEARANCE : TIMELINE_PADDING,
+        paddingBottom,
       }}
     >
       <View style={[styles.body, { height: scale.height }]}>

@@ -70,6 +70,23 @@ export function getNowOffset(
   return offset >= 0 && offset <= scale.height ? offset : undefined;
 }
 
+/**
+ * The scroll offset that shows `targetOffset` with the hour before it. It is a
+ * whole hour, so that no label is cut, unless only the very end shows the target.
+ */
+export function getInitialScrollOffset(
+  { height, hourHeight }: TimeScale,
+  targetOffset: number,
+  visibleHeight: number,
+): number {
+  const maxOffset = Math.max(0, height - visibleHeight);
+  const offset = Math.min(Math.max(0, targetOffset - hourHeight), maxOffset);
+  const wholeHourOffset = Math.floor(offset / hourHeight) * hourHeight;
+  return targetOffset <= wholeHourOffset + visibleHeight
+    ? wholeHourOffset
+    : offset;
+}
+
 export function toTimeMs(scale: TimeScale, offset: number): number {
   const minutes = Math.round((offset / scale.hourHeight) * 60);
   return scale.startMs + minutes * MINUTE_MS;
