@@ -4,9 +4,9 @@ import {
   QueryClientProvider,
 } from '@tanstack/react-query';
 import { act, cleanup, render } from '@testing-library/react-native';
-import { Portal } from 'react-native-paper';
 import { useConfirmationStore } from '@/components/confirmation-store';
 import { ConfirmationHost } from '@/components/ConfirmationHost';
+import { OverlayHost } from '@/components/Overlay';
 import { useToastStore } from '@/components/toast-store';
 import { ToastHost } from '@/components/ToastHost';
 import { PanelContext } from '@/features/panel/panel-context';
@@ -93,10 +93,10 @@ export function renderScreen(screen, options = {}) {
       <QueryClientProvider client={queryClient}>
         <PanelContext value={membership}>
           <AppThemeProvider side={membership ? 'panel' : 'customer'}>
-            <Portal.Host>
+            <OverlayHost>
               {screen}
               <ConfirmationHost />
-            </Portal.Host>
+            </OverlayHost>
             <ToastHost />
           </AppThemeProvider>
         </PanelContext>

@@ -8,10 +8,12 @@ export const router = {
   back: jest.fn(),
   setParams: jest.fn(),
   canGoBack: () => true,
+  canDismiss: jest.fn(() => false),
 };
 
 export const useLocalSearchParams = jest.fn(() => ({}));
-export const useIsFocused = () => true;
+export const useIsFocused = jest.fn(() => true);
 export const useNavigation = () => ({ dispatch: jest.fn() });
 export const useFocusEffect = (effect) => useEffect(effect, [effect]);
 export const Stack = { Screen: jest.fn(() => null) };
+export const useSegments = () => [];

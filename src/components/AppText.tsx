@@ -3,7 +3,7 @@ import type { TextProps } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useAppTheme, type AppTheme, type ThemeToneName } from '@/theme/theme';
 import type { FontWeight, TextVariant } from '@/theme/tokens';
-import { typography, fontFamily } from '@/theme/tokens';
+import { typography, fontFamily, MAX_FONT_SCALE } from '@/theme/tokens';
 
 export type TextColor =
   'default' | 'secondary' | 'muted' | 'onAccent' | ThemeToneName;
@@ -39,7 +39,7 @@ export function AppText({
   const theme = useAppTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         typography[variant],

@@ -2,8 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { View, StyleSheet } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppTheme, type ThemeToneName } from '@/theme/theme';
 import { spacing, radius, MIN_TOUCH_SIZE } from '@/theme/tokens';
+import { joinDetails } from '@/utils/join-details';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -24,6 +26,8 @@ export function Callout({
   action,
 }: CalloutProps): ReactNode {
   const { tint, foreground } = useAppTheme().palette.tones[tone];
+  const isWarning = tone === 'red' || tone === 'amber';
+  useAnnouncement(isWarning ? joinDetails(title, message) : undefined);
   return (
     <View role="alert" style={[styles.callout, { backgroundColor: tint }]}>
       <Icon size={20} color={foreground} />

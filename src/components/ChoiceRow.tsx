@@ -8,7 +8,7 @@ import { playSelectionHaptic } from '@/utils/haptics';
 import { ListRow, type ListRowProps } from './ListRow';
 import { SwitchIndicator } from './SwitchIndicator';
 
-export interface ChoiceRowProps extends Omit<ListRowProps, 'role'> {
+interface ChoiceRowProps extends Omit<ListRowProps, 'role'> {
   isChecked: boolean;
   onPress(): void;
   role?: 'checkbox' | 'radio' | 'switch';

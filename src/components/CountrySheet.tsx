@@ -27,7 +27,18 @@ interface CountrySheetProps {
   onClose(): void;
 }
 
-export function CountrySheet({
+export function CountrySheet(props: CountrySheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('common.phone.country')} onClose={props.onClose}>
+      <CountryOptions {...props} />
+    </Sheet>
+  );
+}
+
+// A portal passes on its children one commit late, which would revert each
+// keystroke if `search` were held outside the sheet.
+function CountryOptions({
   selectedCountry,
   onSelect,
   onClose,
@@ -45,7 +56,7 @@ export function CountrySheet({
     );
 
   return (
-    <Sheet title={t('common.phone.country')} onClose={onClose}>
+    <>
       <SearchField
         placeholder={t('common.phone.searchCountry')}
         value={search}
@@ -74,6 +85,6 @@ export function CountrySheet({
           ))}
         </ListGroup>
       )}
-    </Sheet>
+    </>
   );
 }

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, StyleSheet } from 'react-native';
+import { View, StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Calendar,
   en,
@@ -15,6 +15,10 @@ import { Sheet } from './Sheet';
 
 registerTranslation('tr', tr);
 registerTranslation('en', en);
+
+const MAX_CALENDAR_HEIGHT = 400;
+/** The height taken by the insets, the sheet's header and, in range mode, its footer. */
+const SHEET_FRAME_HEIGHT = { single: 160, range: 230 };
 
 /** Inclusive YYYY-MM-DD dates. In single mode they are equal. */
 export interface DateRange {
@@ -51,6 +55,11 @@ export function DatePickerSheet({
   onClose,
 }: DatePickerSheetProps): ReactNode {
   const { t, i18n } = useTranslation();
+  const windowHeight = useWindowDimensions().height;
+  const calendarHeight = Math.min(
+    MAX_CALENDAR_HEIGHT,
+    windowHeight - SHEET_FRAME_HEIGHT[mode],
+  );
   const [selection, setSelection] = useState({
     startDate: toDeviceDate(initialRange.from),
     endDate: toDeviceDate(initialRange.to),
@@ -75,6 +84,7 @@ export function DatePickerSheet({
   return (
     <Sheet
       title={title}
+      hasScrollingContent
       onClose={onClose}
       footer={
         mode === 'range' && (
@@ -86,7 +96,7 @@ export function DatePickerSheet({
         )
       }
     >
-      <View style={styles.calendar}>
+      <View style={[styles.calendar, { height: calendarHeight }]}>
         {mode === 'range' ? (
           <Calendar
             {...calendarProps}
@@ -113,5 +123,5 @@ export function DatePickerSheet({
 }
 
 const styles = StyleSheet.create({
-  calendar: { height: 400, marginHorizontal: -spacing.gutter },
+  calendar: { marginHorizontal: spacing.sm - spacing.gutter },
 });

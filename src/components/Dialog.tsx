@@ -1,20 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, type ReactNode } from 'react';
-import {
-  View,
-  ScrollView,
-  StyleSheet,
-  Pressable,
-  Keyboard,
-} from 'react-native';
-import { Portal } from 'react-native-paper';
+import type { ReactNode } from 'react';
+import { View, ScrollView, StyleSheet, Pressable } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { createStyleHook } from '@/theme/create-style-hook';
 import type { ThemeToneName } from '@/theme/theme';
 import { spacing, radius } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
+import { Overlay } from './Overlay';
 
 interface DialogProps {
   title: string;
@@ -38,18 +31,9 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   const styles = useStyles();
-  useHardwareBack(true, onClose);
-  useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Portal>
-      <Animated.View
-        role="alertdialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onClose}
-        entering={FadeIn.duration(150)}
-        style={styles.backdrop}
-      >
+    <Overlay role="alertdialog" title={title} onRequestClose={onClose}>
+      <Animated.View entering={FadeIn.duration(150)} style={styles.backdrop}>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -68,7 +52,7 @@ export function Dialog({
           </ScrollView>
         </View>
       </Animated.View>
-    </Portal>
+    </Overlay>
   );
 }
 

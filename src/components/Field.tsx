@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { spacing, radius, CONTROL_HEIGHT } from '@/theme/tokens';
 import { AppText } from './AppText';
@@ -23,6 +24,7 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
   const styles = useFieldStyles();
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {label ? (

@@ -8,7 +8,7 @@ import {
 import type { Validator } from '@/utils/validation';
 import { TextField, type TextFieldProps } from './TextField';
 
-export interface FormTextFieldProps<
+interface FormTextFieldProps<
   Values extends FieldValues,
 > extends TextFieldProps {
   control: Control<Values>;

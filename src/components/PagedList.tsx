@@ -44,8 +44,9 @@ export function PagedList<Item extends { id: string }>({
       {...props}
       data={items}
       keyExtractor={(item) => item.id}
-      contentContainerStyle={contentStyles.padded}
+      contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={useRefreshControl(query.refetch)}
       onEndReached={() => {
@@ -79,6 +80,8 @@ function Separator(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // Growing centers the empty and error states.
+  content: { ...contentStyles.padded, flexGrow: 1 },
   separator: { height: spacing.md },
   spinner: { marginTop: spacing.lg },
 });

@@ -3,16 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { formatPrice } from '@/utils/money';
+import { formatServiceDuration } from '@/utils/service-duration';
 import { AppText } from './AppText';
 import { Row } from './Row';
 
+interface PricedService {
+  id: string;
+  name: string;
+  durationMin: number;
+  priceKurus: number;
+}
+
 interface PriceBreakdownProps {
-  services: {
-    id: string;
-    name: string;
-    durationMin: number;
-    priceKurus: number;
-  }[];
+  services: PricedService[];
   totalKurus: number;
 }
 
@@ -24,19 +27,8 @@ export function PriceBreakdown({
   const { t } = useTranslation();
   return (
     <>
-      {services.map(({ id, name, durationMin, priceKurus }) => (
-        <Row key={id}>
-          <AppText variant="bodySmall" style={styles.name}>
-            {name}
-            <AppText
-              variant="bodySmall"
-              color="muted"
-            >{` · ${t('common.duration', { minutes: durationMin })}`}</AppText>
-          </AppText>
-          <AppText variant="label" isNumeric>
-            {formatPrice(priceKurus)}
-          </AppText>
-        </Row>
+      {services.map((service) => (
+        <ServiceRow key={service.id} service={service} />
       ))}
       <Divider bold />
       <Row>
@@ -48,6 +40,26 @@ export function PriceBreakdown({
         </AppText>
       </Row>
     </>
+  );
+}
+
+function ServiceRow({ service }: { service: PricedService }): ReactNode {
+  const duration = formatServiceDuration(service);
+  return (
+    <Row>
+      <AppText variant="bodySmall" style={styles.name}>
+        {service.name}
+        {duration ? (
+          <AppText
+            variant="bodySmall"
+            color="muted"
+          >{` · ${duration}`}</AppText>
+        ) : null}
+      </AppText>
+      <AppText variant="label" isNumeric>
+        {formatPrice(service.priceKurus)}
+      </AppText>
+    </Row>
   );
 }
 

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
+import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +22,7 @@ interface QueryContentProps<Data> {
   children(data: Data): ReactNode;
 }
 
-/** Renders a query's data, cached data included, or else its loading, offline, forbidden or error state. */
+/** Renders a query's data, cached data included, or else its loading, offline, forbidden, not found or error state. */
 export function QueryContent<Data>({
   query,
   skeleton = <ListSkeleton />,
@@ -41,8 +42,17 @@ export function QueryContent<Data>({
       />
     );
   }
-  if (query.data !== undefined && errorCode !== 'not_found')
-    return children(query.data);
+  if (errorCode === 'not_found') {
+    return (
+      <EmptyState
+        icon={SearchX}
+        tone="neutral"
+        title={t('common.states.notFoundTitle')}
+        hint={t('errors.not_found')}
+      />
+    );
+  }
+  if (query.data !== undefined) return children(query.data);
   if (!isOnline) {
     return (
       <EmptyState
@@ -65,7 +75,7 @@ export function QueryContent<Data>({
     );
   }
   return (
-    <View role="progressbar" aria-label={t('common.loading')}>
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
       {skeleton}
     </View>
   );

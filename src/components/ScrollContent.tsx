@@ -1,5 +1,10 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -39,7 +44,9 @@ export function ScrollContent({
       bottomOffset={KEYBOARD_CLEARANCE}
       ref={ref}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
+      keyboardDismissMode={
+        Platform.OS === 'android' ? 'on-drag' : 'interactive'
+      }
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={[
         contentStyles.padded,

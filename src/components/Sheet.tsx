@@ -1,23 +1,25 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
+  BottomSheetView,
   type BottomSheetBackdropProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, use, createContext, type ReactNode } from 'react';
+import { useRef, use, createContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, StyleSheet, Pressable, Keyboard } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useScrollToFocusedInput } from '@/hooks/use-scroll-to-focused-input';
+import { useUnsavedChanges } from '@/hooks/use-unsaved-changes';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { spacing, radius } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { confirmDiscard } from './confirmation-store';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { Row } from './Row';
 
 interface SheetProps {
@@ -28,6 +30,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** Closing then asks first. */
   hasUnsavedChanges?: boolean;
+  /** The content scrolls vertically by itself, so only the handle drags the sheet. */
+  hasScrollingContent?: boolean;
   /** Called once the user has dismissed the sheet; the parent then unmounts it. */
   onClose(): void;
   children: ReactNode;
@@ -38,12 +42,13 @@ const RequestCloseContext = createContext<(() => void) | null>(null);
 // The sheet's drag starts only on a vertical move, so that rows inside can scroll sideways.
 const DRAG_THRESHOLD: [number, number] = [-8, 8];
 
-/** A bottom sheet that is open for as long as it is mounted. */
+/** A bottom sheet that is open for as long as it is mounted and its screen is focused. */
 export function Sheet({
   title,
   header,
   footer,
-  hasUnsavedChanges,
+  hasUnsavedChanges = false,
+  hasScrollingContent = false,
   onClose,
   children,
 }: SheetProps): ReactNode {
@@ -52,23 +57,42 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
+  const isFocused = useIsFocused();
+  const isGuarded = useUnsavedChanges(hasUnsavedChanges);
   useScrollToFocusedInput(scrollRef, contentRef);
+  if (!isFocused) return null;
 
   const requestClose = async (): Promise<void> => {
-    if (hasUnsavedChanges && !(await confirmDiscard())) return;
+    if (isGuarded && !(await confirmDiscard())) return;
     Keyboard.dismiss();
     onClose();
   };
-  useHardwareBack(true, requestClose);
-  useEffect(() => Keyboard.dismiss(), []);
+
+  const content = (
+    <View ref={contentRef} style={styles.content}>
+      {header ?? (
+        <Row>
+          <AppText role="heading" variant="heading" style={styles.fill}>
+            {title}
+          </AppText>
+          <IconButton
+            icon={X}
+            color="muted"
+            label={t('common.close')}
+            onPress={requestClose}
+            style={styles.closeButton}
+          />
+        </Row>
+      )}
+      {children}
+      {!footer && <View style={{ height: insets.bottom }} />}
+    </View>
+  );
 
   return (
-    <Portal>
+    <Overlay role="dialog" title={title} onRequestClose={requestClose}>
       <RequestCloseContext value={requestClose}>
         <KeyboardAvoidingView
-          role="dialog"
-          aria-modal
-          aria-label={title}
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
           style={StyleSheet.absoluteFill}
@@ -79,7 +103,8 @@ export function Sheet({
               accessibilityRole={null}
               accessibilityLabel={null}
               topInset={insets.top + spacing.xl}
-              enablePanDownToClose={!hasUnsavedChanges}
+              enablePanDownToClose={!isGuarded}
+              enableContentPanningGesture={!hasScrollingContent}
               overDragResistanceFactor={0}
               activeOffsetY={DRAG_THRESHOLD}
               failOffsetX={DRAG_THRESHOLD}
@@ -89,33 +114,16 @@ export function Sheet({
               handleComponent={Handle}
               style={styles.sheet}
             >
-              <BottomSheetScrollView
-                ref={scrollRef}
-                keyboardShouldPersistTaps="handled"
-              >
-                <View ref={contentRef} style={styles.content}>
-                  {header ?? (
-                    <Row>
-                      <AppText
-                        role="heading"
-                        variant="heading"
-                        style={styles.fill}
-                      >
-                        {title}
-                      </AppText>
-                      <IconButton
-                        icon={X}
-                        color="muted"
-                        label={t('common.close')}
-                        onPress={requestClose}
-                        style={styles.closeButton}
-                      />
-                    </Row>
-                  )}
-                  {children}
-                  {!footer && <View style={{ height: insets.bottom }} />}
-                </View>
-              </BottomSheetScrollView>
+              {hasScrollingContent ? (
+                <BottomSheetView>{content}</BottomSheetView>
+              ) : (
+                <BottomSheetScrollView
+                  ref={scrollRef}
+                  keyboardShouldPersistTaps="handled"
+                >
+                  {content}
+                </BottomSheetScrollView>
+              )}
             </BottomSheet>
           </View>
           {footer ? (
@@ -130,7 +138,7 @@ export function Sheet({
           ) : null}
         </KeyboardAvoidingView>
       </RequestCloseContext>
-    </Portal>
+    </Overlay>
   );
 }
 

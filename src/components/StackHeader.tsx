@@ -69,6 +69,7 @@ export function StackHeader({
       </Row>
       {progress && (
         <Row
+          accessible
           role="progressbar"
           aria-label={t('common.step', progress)}
           gap="xs"

@@ -1,9 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode, type Ref } from 'react';
-import { View, TextInput, type TextInputProps } from 'react-native';
+import { Platform, View, TextInput, type TextInputProps } from 'react-native';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { useAppTheme } from '@/theme/theme';
-import { spacing, typography, fontFamily } from '@/theme/tokens';
+import {
+  spacing,
+  typography,
+  fontFamily,
+  MAX_FONT_SCALE,
+} from '@/theme/tokens';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 
 export interface TextFieldProps
@@ -48,8 +53,20 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={palette.textMuted}
-          selectionColor={palette.accent}
-          maxFontSizeMultiplier={2}
+          accessibilityHint={error ?? hint}
+          // Android draws the highlight in this exact color; iOS lightens it.
+          selectionColor={
+            Platform.OS === 'android'
+              ? palette.tones.accent.soft
+              : palette.accent
+          }
+          cursorColor={palette.accent}
+          selectionHandleColor={palette.accent}
+          // The default blurs first, which drops the keyboard between two fields.
+          submitBehavior={
+            inputProps.enterKeyHint === 'next' ? 'submit' : undefined
+          }
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

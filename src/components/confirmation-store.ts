@@ -14,10 +14,16 @@ export const useConfirmationStore = create<{
     (ConfirmationRequest & { resolve(isConfirmed: boolean): void }) | null;
 }>(() => ({ pending: null }));
 
+/** Closes the open dialog, if any, as declined. */
+export function dismissConfirmation(): void {
+  useConfirmationStore.getState().pending?.resolve(false);
+}
+
 /** Shows an in-app dialog and resolves with the user's answer. */
 export function requestConfirmation(
   request: ConfirmationRequest,
 ): Promise<boolean> {
+  dismissConfirmation();
   return new Promise((resolvePromise) => {
     const resolve = (isConfirmed: boolean): void => {
       useConfirmationStore.setState({ pending: null });

@@ -2,7 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import { playErrorHaptic, playSuccessHaptic } from '@/utils/haptics';
 
-export type ToastKind = 'success' | 'error' | 'info';
+type ToastKind = 'success' | 'error' | 'info';
 
 export const useToastStore = create<{
   toast: { message: string; kind: ToastKind } | null;

@@ -6,6 +6,7 @@ import { useAppTheme } from '@/theme/theme';
 /** A pull-to-refresh control that spins only for the user's own pull. */
 export function useRefreshControl(
   refetch?: () => Promise<unknown>,
+  progressViewOffset?: number,
 ): ReactElement<RefreshControlProps> | undefined {
   const { palette } = useAppTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -19,6 +20,7 @@ export function useRefreshControl(
     <RefreshControl
       refreshing={isRefreshing && onlineManager.isOnline()}
       onRefresh={handleRefresh}
+      progressViewOffset={progressViewOffset}
       tintColor={palette.accent}
       colors={[palette.accent]}
       progressBackgroundColor={palette.surface}

@@ -41,7 +41,11 @@ function createTheme(
   const { surface, onAccent } = palette;
   return {
     ...base,
-    fonts: paperFonts,
+    // The calendar sets its days in bodySmall, which is 12 points by default.
+    fonts: {
+      ...paperFonts,
+      bodySmall: { ...paperFonts.bodySmall, fontSize: 15, lineHeight: 20 },
+    },
     palette: {
       ...palette,
       accent,

@@ -60,3 +60,6 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Text grows with the system's setting up to this factor. */
+export const MAX_FONT_SCALE = 2;

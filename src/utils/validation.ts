@@ -6,8 +6,8 @@ import { getErrorBody } from '@/services/api/errors';
 import { formatPrice, parsePrice } from './money';
 import { parsePhone } from './phone';
 
-export const MAX_NAME_LENGTH = 60;
-export const MAX_PRICE_KURUS = 100_000_000;
+const MAX_NAME_LENGTH = 60;
+const MAX_PRICE_KURUS = 100_000_000;
 
 /** Returns the message to show, or undefined when the text is valid. */
 export type Validator = (text: string) => string | undefined;

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Slot } from '@/services/api/generated';
 import { useAppTheme } from '@/theme/theme';
-import { spacing } from '@/theme/tokens';
+import { MAX_FONT_SCALE, spacing } from '@/theme/tokens';
 import { addDays, formatDate } from '@/utils/dates';
 import { AppText } from '../AppText';
 import { Row } from '../Row';
@@ -56,9 +56,10 @@ export function SlotGrid({
   const { t } = useTranslation();
   const { palette } = useAppTheme();
   const { width, fontScale } = useWindowDimensions();
+  const minColumnWidth = MIN_COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
   const columnCount = Math.min(
     MAX_COLUMN_COUNT,
-    Math.floor((width - 2 * spacing.gutter) / (MIN_COLUMN_WIDTH * fontScale)),
+    Math.floor((width - 2 * spacing.gutter) / minColumnWidth),
   );
   const cellStyle = { width: `${100 / columnCount - 0.01}%` } as const;
 

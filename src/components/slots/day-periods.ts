@@ -1,6 +1,6 @@
-import { toInstant } from '@/utils/dates';
+import { HOUR_MS, toInstant } from '@/utils/dates';
 
-export type DayPeriod = 'morning' | 'afternoon' | 'evening' | 'afterMidnight';
+type DayPeriod = 'morning' | 'afternoon' | 'evening' | 'afterMidnight';
 
 const PERIOD_END_HOURS: [DayPeriod, number][] = [
   ['morning', 12],
@@ -8,7 +8,6 @@ const PERIOD_END_HOURS: [DayPeriod, number][] = [
   ['evening', 24],
   ['afterMidnight', Infinity],
 ];
-const HOUR_MS = 3_600_000;
 
 /** Groups a business date's slots by period of the day, without empty periods. */
 export function groupSlotsByPeriod<Slot extends { start: string }>(

@@ -1,6 +1,6 @@
 import { Redirect, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
+import { OverlayHost } from '@/components/Overlay';
 import {
   useCurrentUser,
   useSessionStore,
@@ -16,9 +16,9 @@ export function PanelLayout(): ReactNode {
   return (
     <PanelContext key={businessId} value={membership}>
       {/* Sheets open in this host, so that they can read PanelContext. */}
-      <Portal.Host>
+      <OverlayHost>
         <PanelStack />
-      </Portal.Host>
+      </OverlayHost>
     </PanelContext>
   );
 }

@@ -2,12 +2,15 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack, useSegments } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import { ConfirmationHost } from '@/components/ConfirmationHost';
+import { OverlayHost } from '@/components/Overlay';
 import { ToastHost } from '@/components/ToastHost';
 import { PushHost } from '@/features/push/PushHost';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { startConnectivityMonitor } from '@/services/api/connectivity';
 import { queryClient } from '@/services/api/query-client';
 import {
@@ -19,6 +22,8 @@ import { SessionEffects } from './SessionEffects';
 import { usePendingLink } from './use-pending-link';
 
 export function RootLayout(): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const isSignedIn = useIsSignedIn();
   const hasName = useCurrentUser().name !== '';
   const hasAccess = isSignedIn && hasName;
@@ -26,6 +31,8 @@ export function RootLayout(): ReactNode {
 
   useEffect(() => startConnectivityMonitor(), []);
   usePendingLink(hasAccess);
+  // Each mounted screen has its own banner, which is announced only once.
+  useAnnouncement(isOnline ? undefined : t('common.states.offlineBanner'));
 
   return (
     <GestureHandlerRootView>
@@ -34,7 +41,7 @@ export function RootLayout(): ReactNode {
           <AppThemeProvider side={side}>
             <StatusBar style="auto" />
             {/* Sheets and dialogs open in this host, below the toast. */}
-            <Portal.Host>
+            <OverlayHost>
               <Stack screenOptions={{ headerShown: false }}>
                 <Stack.Protected guard={hasAccess}>
                   <Stack.Screen
@@ -57,7 +64,7 @@ export function RootLayout(): ReactNode {
               {isSignedIn && <SessionEffects />}
               {hasAccess && <PushHost />}
               <ConfirmationHost />
-            </Portal.Host>
+            </OverlayHost>
             <ToastHost />
           </AppThemeProvider>
         </QueryClientProvider>
