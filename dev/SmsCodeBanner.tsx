@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { apiAxios } from '@/services/api/client';
 import { lightPalette } from '@/theme/palette';
 import { getDevApiUrl } from './api-url';
@@ -33,8 +34,8 @@ export function SmsCodeBanner(): ReactNode {
 const styles = StyleSheet.create({
   banner: {
     position: 'absolute',
-    top: 256,
-    alignSelf: 'center',
+    top: (initialWindowMetrics?.insets.top ?? 0) + 12,
+    right: 20,
     paddingHorizontal: 16,
     paddingVertical: 8,
     borderRadius: 12,

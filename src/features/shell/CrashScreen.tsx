@@ -7,11 +7,22 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { openCustomerSide } from '@/features/panel/panel-navigation';
+import { eraseQueryCache } from '@/services/api/query-persistence';
+import { useDeviceServices } from '@/services/device/DeviceServices';
 import { AppThemeProvider } from '@/theme/AppThemeProvider';
 
 /** Replaces the root layout after a render error, so it brings its own providers. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
+  const { cacheStorage } = useDeviceServices();
+
+  // A cached reply that caused the error would cause it again.
+  async function restartApp(): Promise<void> {
+    await eraseQueryCache(cacheStorage);
+    await retry();
+    openCustomerSide();
+  }
+
   return (
     <KeyboardProvider>
       <AppThemeProvider side="customer">
@@ -24,7 +35,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
               hint={t('common.states.crashHint')}
               action={{
                 label: t('common.states.goHome'),
-                onPress: () => retry().then(() => openCustomerSide()),
+                onPress: restartApp,
               }}
             />
           </ScrollContent>

@@ -1,7 +1,7 @@
 import { notifyManager, type Query } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { useIsForeground } from '@/hooks/use-is-foreground';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useIsForeground } from '@/services/api/connectivity';
 import { openEventStream, type ChangeEvent } from '@/services/api/event-stream';
 import { getMeQueryKey } from '@/services/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/services/api/query-client';

@@ -1,5 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { create, isCancel, type AxiosError } from 'axios';
+import { showToast } from '@/components/toast-store';
+import { i18n } from '@/i18n';
 import { endSession, useSessionStore } from '@/services/session/session-store';
 import { getErrorCode } from './errors';
 import { client } from './generated/client.gen';
@@ -26,7 +28,10 @@ function usesCurrentToken(error: AxiosError): boolean {
 
 apiAxios.interceptors.response.use(undefined, (error: AxiosError) => {
   if (isUnreachable(error)) onlineManager.setOnline(false);
-  if (error.response?.status === 401 && usesCurrentToken(error)) endSession();
+  if (error.response?.status === 401 && usesCurrentToken(error)) {
+    endSession();
+    showToast(i18n.t('errors.unauthorized'), 'error');
+  }
   throw error;
 });
 

@@ -1,6 +1,5 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { getHealth } from './generated';
 
@@ -35,10 +34,4 @@ export function startConnectivityMonitor(): () => void {
     appStateSubscription.remove();
     clearInterval(probeTimer);
   };
-}
-
-export function useIsForeground(): boolean {
-  return useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused(),
-  );
 }

@@ -1,6 +1,7 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { isAxiosError } from 'axios';
 import { showToast } from '@/components/toast-store';
+import { DAY_MS } from '@/utils/dates';
 import { getErrorCode, getErrorMessage } from './errors';
 import type { ErrorCode } from './generated';
 import { getMeQueryKey } from './generated/@tanstack/react-query.gen';
@@ -14,7 +15,7 @@ declare module '@tanstack/react-query' {
   }
 }
 
-export const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+export const CACHE_MAX_AGE_MS = 14 * DAY_MS;
 
 export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
@@ -37,6 +38,8 @@ export const queryClient: QueryClient = new QueryClient({
   mutationCache: new MutationCache({
     onError(error, _variables, _result, mutation) {
       const code = getErrorCode(error);
+      // The API client reports the end of the session itself.
+      if (code === 'unauthorized') return;
       if (code && mutation.meta?.handledErrorCodes?.includes(code)) return;
       showToast(getErrorMessage(error), 'error');
     },

@@ -1,36 +1,29 @@
+import { createFakeCacheStorage } from '@test/fake-cache-storage';
 import { queryClient } from './query-client';
-import { startQueryPersistence } from './query-persistence';
+import { eraseQueryCache, startQueryPersistence } from './query-persistence';
 
 const BOOKINGS_KEY = [{ _id: 'listBookings' }];
 const SAVE_INTERVAL_MS = 1000;
 
-function createStorage(initialJson = null) {
-  const storage = {
-    json: initialJson,
-    getItem: async () => storage.json,
-    setItem: async (_, json) => (storage.json = json),
-    removeItem: async () => (storage.json = null),
-  };
-  return storage;
-}
-
 /** Returns what is stored for user-1 after `changeCache`, and empties the memory as a restart would. */
 async function saveCache(changeCache) {
-  const storage = createStorage();
-  const eraseCache = startQueryPersistence(storage, 'user-1');
+  const storage = createFakeCacheStorage();
+  const stopSaving = startQueryPersistence(storage, 'user-1');
   await jest.advanceTimersByTimeAsync(0);
   await changeCache();
   await jest.advanceTimersByTimeAsync(2 * SAVE_INTERVAL_MS);
   const { json } = storage;
-  await eraseCache();
+  await stopSaving();
+  await eraseQueryCache(storage);
   return json;
 }
 
 let eraseRestoredCache;
 
 async function restoreCache(json, userId = 'user-1') {
-  const storage = createStorage(json);
-  eraseRestoredCache = startQueryPersistence(storage, userId);
+  const storage = createFakeCacheStorage(json);
+  const stopSaving = startQueryPersistence(storage, userId);
+  eraseRestoredCache = () => stopSaving().then(() => eraseQueryCache(storage));
   await jest.advanceTimersByTimeAsync(0);
   return storage;
 }

@@ -52,7 +52,7 @@ function serializeClient(client: PersistedClient): string {
 
 /**
  * Restores the user's cache from `storage` and saves each later change. Returns
- * the function that stops saving and erases the cache from memory and storage.
+ * the function that stops saving; it resolves once the restoration has ended.
  */
 export function startQueryPersistence(
   storage: CacheStorage,
@@ -63,7 +63,7 @@ export function startQueryPersistence(
     storage: {
       getItem: (key) => storage.getItem(key),
       removeItem: (key) => storage.removeItem(key),
-      // The persister throttles saves, so one can still be due after the cache is erased.
+      // The persister throttles saves, so one can still be due after saving has stopped.
       async setItem(key, json) {
         if (!isStopped) await storage.setItem(key, json);
       },
@@ -86,7 +86,11 @@ export function startQueryPersistence(
     isStopped = true;
     unsubscribe();
     await restorationEnd;
-    queryClient.clear();
-    await persister.removeClient();
   };
+}
+
+/** Erases the cache from memory and from `storage`. */
+export async function eraseQueryCache(storage: CacheStorage): Promise<void> {
+  queryClient.clear();
+  await storage.removeItem(STORAGE_KEY);
 }

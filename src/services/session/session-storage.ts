@@ -5,17 +5,29 @@ import { useSessionStore, type Session } from './session-store';
 const SESSION_KEY = 'session';
 const LOCALE_KEY = 'locale';
 
-/** Loads the stored session and language, then stores each later change. */
-export async function restoreSession(): Promise<void> {
+async function loadStoredState(): Promise<void> {
   const [storedSession, storedLocale] = await Promise.all([
     AsyncStorage.getItem(SESSION_KEY),
     AsyncStorage.getItem(LOCALE_KEY),
   ]);
   if (storedLocale) await i18n.changeLanguage(storedLocale);
-  useSessionStore.setState({
-    ...(storedSession ? (JSON.parse(storedSession) as Session) : {}),
-    isRestored: true,
-  });
+  if (storedSession)
+    useSessionStore.setState(JSON.parse(storedSession) as Session);
+}
+
+/**
+ * Loads the stored session and language, then stores each later change. The
+ * app starts signed out when the stored session is unreadable.
+ */
+export async function restoreSession(): Promise<void> {
+  // Android remounts the app in the same runtime when it recreates the Activity.
+  if (useSessionStore.getState().isRestored) return;
+  try {
+    await loadStoredState();
+  } catch (error) {
+    console.warn('Failed to restore the stored session', error);
+  }
+  useSessionStore.setState({ isRestored: true });
 
   i18n.on('languageChanged', (locale) =>
     AsyncStorage.setItem(LOCALE_KEY, locale),
