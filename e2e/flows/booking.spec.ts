@@ -136,6 +136,14 @@ const SHORTEST_PATHS = [
     type: 'barber',
     createBusiness: createTestBusiness,
     resourceNames: ['Emre', 'Hakan'],
+    buttonNames: ['Randevu al', 'Saç kesimi ile devam et'],
+    expectedCard: /11:00 – 11:30.*Hakan/,
+    expectedTapCount: 7,
+  },
+  {
+    type: 'barber',
+    createBusiness: createTestBusiness,
+    resourceNames: ['Emre', 'Hakan'],
     buttonNames: ['Seç: Saç kesimi', 'Devam'],
     expectedCard: /11:00 – 11:30.*Hakan/,
     expectedTapCount: 7,
@@ -151,7 +159,7 @@ const SHORTEST_PATHS = [
 ];
 
 for (const path of SHORTEST_PATHS) {
-  test(`a chosen ${path.type} is booked from Discover in ${path.expectedTapCount} taps`, async ({
+  test(`a chosen ${path.type} is booked from Discover through "${path.buttonNames[0]}" in ${path.expectedTapCount} taps`, async ({
     server,
     openApp,
   }) => {

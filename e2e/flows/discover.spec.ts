@@ -73,7 +73,7 @@ test('near me sorts by distance, which the business screen also shows', async ({
     contextOptions: { geolocation: MODA, permissions: ['geolocation'] },
   });
 
-  await page.getByRole('checkbox', { name: 'Yakınım' }).click();
+  await page.getByRole('checkbox', { name: 'Yakınımda' }).click();
   await expectCards(page, ['İsmail Usta', 'Işık Arena', 'Ada Berber']);
 
   await page.getByRole('button', { name: /^İsmail Usta/ }).click();
@@ -93,7 +93,7 @@ test('with location denied, the list stays sorted by name', async ({
     contextOptions: { permissions: [] },
   });
 
-  await page.getByRole('checkbox', { name: 'Yakınım' }).click();
+  await page.getByRole('checkbox', { name: 'Yakınımda' }).click();
 
   await expect(page.getByText('Konum izni kapalı')).toBeVisible();
   await expectCards(page, ['Ada Berber', 'Işık Arena', 'İsmail Usta']);

@@ -1,3 +1,4 @@
+import { json } from 'node:stream/consumers';
 import {
   createTestBusiness,
   createTestUser,
@@ -11,6 +12,18 @@ import {
   getButton,
   openSummary,
 } from './booking-page.ts';
+
+/** Opens the sheet of a booking on Tuesday at 14:00. */
+async function openBookingSheet(server, openApp) {
+  const business = await createTestBusiness(server);
+  const user = await createTestUser(server);
+  const { body } = await postBooking(
+    user,
+    business,
+    toInstant(TUESDAY, '14:00'),
+  ).expect(201);
+  return openApp({ user, path: `/bookings?bookingId=${body.id}` });
+}
 
 test('acceptance check 7: an hour before the start there is Call but no Cancel', async ({
   server,
@@ -68,4 +81,34 @@ test('a past booking is booked again in four taps, with the same barber', async 
   await getButton(page, 'Onayla').click();
 
   await expectBookingCard(page, /15:00 – 15:30.*Hakan/);
+});
+
+test('a shared booking names its business, time and map link', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openBookingSheet(server, openApp);
+  await page.evaluate(() => {
+    navigator.share = async ({ text }) => void (window.sharedText = text);
+  });
+
+  await getButton(page.getByRole('dialog'), 'Paylaş').click();
+
+  expect(await page.evaluate(() => window.sharedText)).toMatch(
+    /Usta Makas.*12 Ocak Salı, 14:00 – 14:30.*google\.com\/maps/s,
+  );
+});
+
+test('a booking is added to the calendar', async ({ server, openApp }) => {
+  const page = await openBookingSheet(server, openApp);
+  const downloadPromise = page.waitForEvent('download');
+
+  await getButton(page, 'Takvime ekle').click();
+
+  const download = await downloadPromise;
+  expect(await json(await download.createReadStream())).toMatchObject({
+    title: 'Usta Makas',
+    start: '2027-01-12T11:00:00.000Z',
+    end: '2027-01-12T11:30:00.000Z',
+  });
 });

@@ -20,6 +20,30 @@ async function storePushTap(page, server, user) {
   );
 }
 
+async function tapPush(page, server, user) {
+  await storePushTap(page, server, user);
+  await page.evaluate(() => window.dispatchEvent(new Event('devPushTap')));
+}
+
+/** Taps a push of the owner's second business while an announcement of the first is half written. */
+async function tapPushOverUnsavedForm(server, openApp) {
+  const business = await createTestBusiness(server);
+  const { owner } = business;
+  const otherBusiness = await createTestBusiness(server, {
+    owner,
+    name: 'Moda Berber',
+  });
+  const customer = await createTestUser(server, { name: 'Can Öz' });
+  await postBooking(customer, business, START).expect(201);
+  await postBooking(customer, otherBusiness, toInstant(MONDAY, '16:00')).expect(
+    201,
+  );
+  const page = await openApp({ user: owner, business, path: '/notify' });
+  await page.getByLabel('Başlık').fill('Bayram');
+  await tapPush(page, server, owner);
+  return page;
+}
+
 async function getUnreadCount(user) {
   return (await user.api.get('/notices/unread-count')).body.count;
 }
@@ -94,8 +118,7 @@ test("a staff push opens that day's agenda while the app runs", async ({
   const page = await openApp({ user: business.owner });
   await expect(page.getByRole('tab', { name: 'Keşfet' })).toBeVisible();
 
-  await storePushTap(page, server, business.owner);
-  await page.evaluate(() => window.dispatchEvent(new Event('devPushTap')));
+  await tapPush(page, server, business.owner);
 
   await expect(page).toHaveURL(/\/agenda\?.*date=2027-01-13/);
   await expect(page.getByRole('dialog').getByText('Can Öz')).toBeVisible();
@@ -111,12 +134,56 @@ test('a booking push leaves the panel for that booking', async ({
   const page = await openApp({ user: owner, business: ownBusiness });
   await expect(page.getByRole('tab', { name: 'Ajanda' })).toBeVisible();
 
-  await storePushTap(page, server, owner);
-  await page.evaluate(() => window.dispatchEvent(new Event('devPushTap')));
+  await tapPush(page, server, owner);
 
   await expect(
     page.getByRole('dialog').getByText('Usta Makas').first(),
   ).toBeVisible();
+});
+
+test('a push leaves an unsaved form as it is when the user keeps editing', async ({
+  openApp,
+  server,
+}) => {
+  const page = await tapPushOverUnsavedForm(server, openApp);
+
+  await page.getByRole('button', { name: 'Düzenlemeye dön' }).click();
+
+  await expect(page.getByLabel('Başlık')).toHaveValue('Bayram');
+});
+
+test('a push opens its target after one question about an unsaved form', async ({
+  openApp,
+  server,
+}) => {
+  const page = await tapPushOverUnsavedForm(server, openApp);
+
+  await page.getByRole('button', { name: 'Değişiklikleri sil' }).click();
+
+  await expect(
+    page.getByRole('dialog').getByText('16:00 – 16:30'),
+  ).toBeVisible();
+  await expect(page.getByRole('alertdialog')).toBeHidden();
+});
+
+test('a booking push returns from a business to the existing tabs', async ({
+  openApp,
+  server,
+}) => {
+  const business = await createTestBusiness(server);
+  const user = await createTestUser(server);
+  await postBooking(user, business, START).expect(201);
+  const page = await openApp({ user, path: `/business/${business.id}` });
+  await expect(page.getByRole('button', { name: 'Randevu al' })).toBeVisible();
+
+  await tapPush(page, server, user);
+
+  await expect(
+    page.getByRole('dialog').getByText('15:00 – 15:30'),
+  ).toBeVisible();
+  await expect(
+    page.getByRole('tab', { name: 'Keşfet', includeHidden: true }),
+  ).toHaveCount(1);
 });
 
 test('the push explanation registers the token and leaves broadcasts off unless chosen', async ({

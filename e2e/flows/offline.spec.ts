@@ -32,7 +32,7 @@ test('after a restart without the server, lists are read-only until it returns',
 }) => {
   const { page, user, business } = await openCachedInbox({ openApp, server });
   const markAllButton = page.getByRole('button', {
-    name: 'Tümünü okundu işaretle',
+    name: 'Tümünü okundu olarak işaretle',
   });
 
   await disconnectApi(page, server);

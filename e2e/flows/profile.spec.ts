@@ -34,6 +34,11 @@ test('acceptance check 12: English changes the labels and the date format', asyn
 
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
+  await page.getByRole('tab', { name: 'My bookings' }).click();
+  await page.getByRole('button', { name: '15:00 – 15:30' }).click();
+  await expect(
+    page.getByRole('dialog').getByText('Thursday, January 14'),
+  ).toBeVisible();
 });
 
 test('signing out revokes the token', async ({ openApp, server }) => {
@@ -86,4 +91,23 @@ test('an owner who asks for deletion is led to the transfer', async ({
   await page.getByRole('button', { name: 'Devret' }).click();
 
   await expect(page).toHaveURL(/\/members/);
+});
+
+test('the privacy notice opens from sign-in', async ({ openApp }) => {
+  const page = await openApp();
+
+  await page.getByRole('link', { name: 'Aydınlatma metni' }).click();
+
+  await expect(page.getByText('Neleri saklıyoruz?')).toBeVisible();
+});
+
+test('the privacy notice opens from Profile', async ({ openApp, server }) => {
+  const page = await openApp({
+    user: await createTestUser(server),
+    path: '/profile',
+  });
+
+  await page.getByRole('button', { name: 'Aydınlatma metni' }).click();
+
+  await expect(page.getByText('Neleri saklıyoruz?')).toBeVisible();
 });

@@ -33,6 +33,8 @@ test('barber flow', async ({ openApp, server, demo, capture, t }) => {
     user: demo.customer.user,
     path: `/book/${demo.barberOwner.business.id}`,
   });
+  await expect(page.getByRole('checkbox').first()).toBeVisible();
+  await capture(page, 'booking-services-none');
   await page.getByRole('checkbox').first().click();
   await page.getByRole('checkbox').nth(1).click();
   await capture(page, 'booking-services');
@@ -66,7 +68,7 @@ test('pitch flow', async ({ openApp, demo, capture, t }) => {
     user: demo.customer.user,
     path: `/book/${demo.pitchOwner.business.id}`,
   });
-  await expect(page.getByText(t('booking.pitch.servicesHint'))).toBeVisible();
+  await expect(page.getByText(t('booking.pitch.durationTitle'))).toBeVisible();
   await capture(page, 'booking-pitch');
 
   await getButton(page, t('common.continue')).click();

@@ -2,7 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/toast-store';
-import { usePushPrompt } from '@/features/push/use-push-prompt';
+import { openPushPromptOnce } from '@/features/push/push-prompt-store';
 import { getErrorCode } from '@/services/api/errors';
 import type { SlotAlertList } from '@/services/api/generated';
 import {
@@ -34,7 +34,6 @@ export function useSlotAlerts(
   onSlotFree?: (start: string) => void,
 ): SlotAlerts {
   const { t } = useTranslation();
-  const promptForPush = usePushPrompt();
   const queryClient = useQueryClient();
   const { data: alertList } = useQuery(listAlertsOptions());
   const { mutate: deleteAlert, isPending: isDeleting } = useAlertDeletion();
@@ -47,7 +46,7 @@ export function useSlotAlerts(
         (list) => list && { ...list, items: [...list.items, alert] },
       );
       showToast(t('booking.alerts.set', { time: formatTime(alert.start) }));
-      promptForPush();
+      openPushPromptOnce();
     },
     onError(error, { body }) {
       if (getErrorCode(error) !== 'slot_free') return;

@@ -28,3 +28,14 @@ test.each([
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
+
+test('"Use another number" signs out', async () => {
+  mockApi({ 'DELETE /auth/session': {} });
+  renderScreen(<NameScreen />, { user: { ...TEST_USER, name: '' } });
+
+  await userEvent.press(
+    screen.getByRole('button', { name: 'Use another number' }),
+  );
+
+  await waitFor(() => expect(useSessionStore.getState().token).toBeNull());
+});

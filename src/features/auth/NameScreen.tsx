@@ -9,14 +9,22 @@ import { FormTextField } from '@/components/FormTextField';
 import { IconTile } from '@/components/IconTile';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
-import { updateMeMutation } from '@/services/api/generated/@tanstack/react-query.gen';
-import { updateSessionUser } from '@/services/session/session-store';
+import { useIsOnline } from '@/hooks/use-is-online';
+import {
+  signOutMutation,
+  updateMeMutation,
+} from '@/services/api/generated/@tanstack/react-query.gen';
+import {
+  endSession,
+  updateSessionUser,
+} from '@/services/session/session-store';
 import { showFieldErrors, validateName } from '@/utils/validation';
 import { useStyles } from './NameScreen.styles';
 
 export function NameScreen(): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const form = useForm({ defaultValues: { name: '' } });
   const updateMe = useMutation({
     ...updateMeMutation(),
@@ -24,7 +32,11 @@ export function NameScreen(): ReactNode {
     onSuccess: updateSessionUser,
     onError: (error) => showFieldErrors(form, error),
   });
-  const submit = form.handleSubmit((body) => updateMe.mutate({ body }));
+  const signOut = useMutation({ ...signOutMutation(), onSuccess: endSession });
+  const submit = form.handleSubmit((body) => {
+    // The keyboard's Enter key submits although the button is disabled.
+    if (!updateMe.isPending && isOnline) updateMe.mutate({ body });
+  });
 
   return (
     <Screen
@@ -55,6 +67,14 @@ export function NameScreen(): ReactNode {
           enterKeyHint="done"
           onSubmitEditing={submit}
           style={styles.field}
+        />
+        <Button
+          variant="text"
+          isCompact
+          label={t('auth.changeNumber')}
+          isBusy={signOut.isPending}
+          requiresConnection
+          onPress={() => signOut.mutate({})}
         />
       </ScrollContent>
     </Screen>

@@ -1,4 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import { createErrorReply, mockApi } from '@test/api-mock';
 import { renderScreen } from '@test/render-screen';
 import { SignInScreen } from './SignInScreen';
@@ -8,6 +14,12 @@ const CODE_SENT_REPLY = { phone: '+905320000000', resendAfterSec: 60 };
 async function submitPhone(text) {
   await userEvent.paste(screen.getByLabelText('Phone number'), text);
   await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+}
+
+function pressEnter() {
+  return act(async () =>
+    fireEvent(screen.getByLabelText('Phone number'), 'submitEditing'),
+  );
 }
 
 beforeEach(() => renderScreen(<SignInScreen />, { user: null }));
@@ -57,4 +69,24 @@ test('shows how long a locked number must wait', async () => {
   await submitPhone('5320000000');
 
   expect(await screen.findByText(/Time left: 9:05/)).toBeOnTheScreen();
+});
+
+test('Enter sends no second request while one is pending', async () => {
+  const requests = mockApi({ 'POST /auth/code': () => new Promise(() => {}) });
+  await submitPhone('5320000000');
+  await screen.findByRole('button', { name: 'Send code', busy: true });
+
+  await pressEnter();
+
+  expect(requests).toHaveLength(1);
+});
+
+test('Enter sends no request while offline', async () => {
+  const requests = mockApi({});
+  await userEvent.paste(screen.getByLabelText('Phone number'), '5320000000');
+  act(() => onlineManager.setOnline(false));
+
+  await pressEnter();
+
+  expect(requests).toEqual([]);
 });

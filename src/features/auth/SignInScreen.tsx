@@ -15,14 +15,15 @@ import { Screen } from '@/components/Screen';
 import { KEYBOARD_CLEARANCE } from '@/components/ScrollContent';
 import { SelectField } from '@/components/SelectField';
 import { Touchable } from '@/components/Touchable';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { getLocale } from '@/i18n';
 import { getErrorBody, getErrorMessage } from '@/services/api/errors';
 import { requestCodeMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { DEFAULT_COUNTRY, parsePhone } from '@/utils/phone';
 import { validatePhone } from '@/utils/validation';
-import { formatCountdown } from './countdown';
 import { SignInHero } from './SignInHero';
 import { useStyles } from './SignInScreen.styles';
+import { formatCountdown } from './use-countdown';
 
 function openCodeEntry(phone: string, resendAfterSec = 0): void {
   router.push({ pathname: '/verify', params: { phone, resendAfterSec } });
@@ -32,6 +33,7 @@ export function SignInScreen(): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
   const [country, setCountry] = useState<CountryCode>(DEFAULT_COUNTRY);
   const [isCountrySheetOpen, setIsCountrySheetOpen] = useState(false);
   const form = useForm({ defaultValues: { phone: '' } });
@@ -64,11 +66,13 @@ export function SignInScreen(): ReactNode {
       form.setError('phone', { message });
     },
   });
-  const submit = form.handleSubmit(({ phone }) =>
+  const submit = form.handleSubmit(({ phone }) => {
+    // The keyboard's Enter key submits although the button is disabled.
+    if (requestCode.isPending || !isOnline) return;
     requestCode.mutate({
       body: { phone: parsePhone(phone, country) ?? phone, locale: getLocale() },
-    }),
-  );
+    });
+  });
 
   return (
     <Screen isEdgeToEdge background="surface">

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import {
   fireEvent,
   screen,
@@ -67,4 +68,17 @@ test('a failed SMS leaves the resend button available', async () => {
     await screen.findByText('The text could not be sent. Try again.'),
   ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled();
+});
+
+test('a code entered offline is refused without a request', async () => {
+  const requests = mockApi({});
+  onlineManager.setOnline(false);
+  renderCodeEntry();
+
+  enterCode();
+
+  expect(
+    await screen.findByText(/Could not reach the server/),
+  ).toBeOnTheScreen();
+  expect(requests).toEqual([]);
 });

@@ -15,8 +15,8 @@ import { StackHeader } from '@/components/StackHeader';
 import { useAppTheme } from '@/theme/theme';
 import { navigateBack } from '@/utils/navigation';
 import { formatPhone } from '@/utils/phone';
-import { formatCountdown } from './countdown';
 import { useCodeVerification } from './use-code-verification';
+import { formatCountdown } from './use-countdown';
 import { useStyles } from './VerifyCodeScreen.styles';
 
 export function VerifyCodeScreen(): ReactNode {

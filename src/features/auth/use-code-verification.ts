@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/toast-store';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { getLocale } from '@/i18n';
 import { getErrorBody, getErrorMessage } from '@/services/api/errors';
 import {
@@ -10,7 +11,7 @@ import {
 } from '@/services/api/generated/@tanstack/react-query.gen';
 import { startSession } from '@/services/session/session-store';
 import { playErrorHaptic } from '@/utils/haptics';
-import { useCountdown } from './countdown';
+import { useCountdown } from './use-countdown';
 
 interface CodeVerification {
   resendWaitSec: number;
@@ -18,7 +19,7 @@ interface CodeVerification {
   errorMessage?: string;
   isVerifying: boolean;
   isResending: boolean;
-  verifyCode(code: string, onRefused: () => void): void;
+  verifyCode(code: string, onError: () => void): void;
   resendCode(): void;
 }
 
@@ -27,11 +28,12 @@ export function useCodeVerification(
   resendAfterSec: number,
 ): CodeVerification {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const [resendWaitSec, startResendWait] = useCountdown(resendAfterSec);
   const [lockWaitSec, startLockWait] = useCountdown(0);
   const [errorMessage, setErrorMessage] = useState<string>();
 
-  function showRefusal(error: unknown): void {
+  function showError(error: unknown): void {
     const {
       code,
       retryAfterSec = 0,
@@ -59,7 +61,7 @@ export function useCodeVerification(
     },
     onMutate: () => setErrorMessage(undefined),
     onSuccess: ({ token, user }) => startSession(token, user),
-    onError: showRefusal,
+    onError: showError,
   });
   const resend = useMutation({
     ...requestCodeMutation(),
@@ -76,8 +78,20 @@ export function useCodeVerification(
       startResendWait(reply.resendAfterSec);
       showToast(t('auth.resent'));
     },
-    onError: showRefusal,
+    onError: showError,
   });
+
+  function verifyCode(code: string, onError: () => void): void {
+    if (verification.isPending) return;
+    if (!isOnline) {
+      setErrorMessage(t('errors.network'));
+      return onError();
+    }
+    verification.mutate(
+      { body: { phone, code, locale: getLocale() } },
+      { onError },
+    );
+  }
 
   return {
     resendWaitSec,
@@ -85,11 +99,7 @@ export function useCodeVerification(
     errorMessage,
     isVerifying: verification.isPending,
     isResending: resend.isPending,
-    verifyCode: (code, onRefused) =>
-      verification.mutate(
-        { body: { phone, code, locale: getLocale() } },
-        { onError: onRefused },
-      ),
+    verifyCode,
     resendCode: () => resend.mutate({ body: { phone, locale: getLocale() } }),
   };
 }

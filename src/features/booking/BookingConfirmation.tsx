@@ -7,7 +7,7 @@ import Animated, { FadeInDown, ZoomIn } from 'react-native-reanimated';
 import { AppText } from '@/components/AppText';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/toast-store';
-import { usePushPrompt } from '@/features/push/use-push-prompt';
+import { openPushPromptOnce } from '@/features/push/push-prompt-store';
 import type { Booking } from '@/services/api/generated';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { useAppTheme } from '@/theme/theme';
@@ -31,17 +31,16 @@ export function BookingConfirmation({
   const styles = useStyles();
   const { palette } = useAppTheme();
   const { t } = useTranslation();
-  const promptForPush = usePushPrompt();
 
   useEffect(() => {
     playSuccessHaptic();
     const timer = setTimeout(() => {
       router.dismissTo('/bookings?period=upcoming');
       showToast(t(isMoved ? 'booking.move.toast' : 'booking.confirmedToast'));
-      promptForPush();
+      openPushPromptOnce();
     }, DISPLAY_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [isMoved, promptForPush, t]);
+  }, [isMoved, t]);
 
   return (
     <Screen background="surface">

@@ -10,7 +10,12 @@ import { AppText } from '@/components/AppText';
 import { IconTile } from '@/components/IconTile';
 import { Row } from '@/components/Row';
 import type { BookingBusiness } from '@/services/api/generated';
-import { formatDate, formatTimeRange, getLocalDate } from '@/utils/dates';
+import {
+  formatDate,
+  formatTimeRange,
+  getLocalDate,
+  MINUTE_MS,
+} from '@/utils/dates';
 import { joinDetails } from '@/utils/join-details';
 import { formatAddress, formatNightOf } from './format';
 
@@ -22,8 +27,6 @@ interface BookingFactsProps {
   /** Undefined for any resource. */
   resourceName?: string;
 }
-
-const MINUTE_MS = 60_000;
 
 /** When, with whom and where. */
 export function BookingFacts({

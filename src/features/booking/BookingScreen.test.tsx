@@ -1,3 +1,5 @@
+import { createErrorReply } from '@test/api-mock';
+import { Stack } from '@test/router-mock';
 import { screen, userEvent } from '@testing-library/react-native';
 import {
   AVAILABILITY_ROUTE,
@@ -28,14 +30,52 @@ test('adds up the price and duration of the chosen services', async () => {
   expect(screen.getByText('2 services · 60 min')).toBeOnTheScreen();
 });
 
-test('cannot continue without a service', async () => {
+test('continues with the first service until one is chosen', async () => {
   mockBookingApi();
   renderFlow();
 
-  expect(
-    await screen.findByRole('button', { name: 'Continue' }),
-  ).toBeDisabled();
+  await press('button', 'Continue with Haircut');
+  await press('radio', /Hakan/);
+
+  expect(await screen.findByText('1 service · 30 min')).toBeOnTheScreen();
+  expect(screen.getByText('₺250')).toBeOnTheScreen();
 });
+
+test('skips the staff step when one barber performs the first service', async () => {
+  mockBookingApi({
+    'GET /businesses/business-1': {
+      ...BARBERSHOP,
+      services: BARBERSHOP.services.slice(1),
+    },
+  });
+  renderFlow();
+
+  await press('button', 'Continue with Shave');
+
+  expect(await screen.findByRole('radio', { name: '14:00' })).toBeOnTheScreen();
+});
+
+test.each([
+  [11, 30],
+  [2, 365],
+])(
+  'refuses %d services of %d minutes each',
+  async (serviceCount, durationMin) => {
+    const services = Array.from({ length: serviceCount }, (_, index) => ({
+      ...BARBERSHOP.services[0],
+      id: `service-${index}`,
+      durationMin,
+    }));
+    mockBookingApi({
+      'GET /businesses/business-1': { ...BARBERSHOP, services },
+    });
+
+    renderFlow({ serviceIds: services.map(({ id }) => id).join(',') });
+
+    expect(await screen.findByText(/at most 10 services/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  },
+);
 
 test('refuses services that no single barber performs', async () => {
   mockBookingApi();
@@ -119,4 +159,24 @@ test('offers a call when the business has no services', async () => {
   expect(
     await screen.findByRole('button', { name: 'Call the business' }),
   ).toBeOnTheScreen();
+});
+
+test('turns off the back swipe after the first step', async () => {
+  mockBookingApi();
+  renderFlow({ serviceIds: 'haircut' });
+
+  await press('button', 'Continue');
+
+  expect(Stack.Screen.mock.lastCall[0].options.gestureEnabled).toBe(false);
+});
+
+test('offers no retry for a business that has closed', async () => {
+  mockBookingApi({
+    'GET /businesses/business-1': createErrorReply(404, 'not_found'),
+  });
+
+  renderFlow();
+
+  expect(await screen.findByText('This no longer exists.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
 });

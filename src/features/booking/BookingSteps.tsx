@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { Stack, useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import type { Booking, Business } from '@/services/api/generated';
@@ -8,7 +8,7 @@ import { ResourceStep } from './ResourceStep';
 import { ServicesStep } from './ServicesStep';
 import { SummaryStep } from './SummaryStep';
 import { TimeStep } from './TimeStep';
-import { useBookingFlow } from './use-booking-flow';
+import { useBookingFlow, type BookingFlow } from './use-booking-flow';
 
 interface BookingStepsProps {
   business: Business;
@@ -33,6 +33,21 @@ export function BookingSteps({
       />
     );
   }
+  return (
+    <>
+      {/* The steps share one route, so iOS's back swipe would discard them all. */}
+      <Stack.Screen options={{ gestureEnabled: !flow.hasPreviousStep }} />
+      <CurrentStep flow={flow} onBooked={setSavedBooking} />
+    </>
+  );
+}
+
+interface CurrentStepProps {
+  flow: BookingFlow;
+  onBooked(booking: Booking): void;
+}
+
+function CurrentStep({ flow, onBooked }: CurrentStepProps): ReactNode {
   switch (flow.draft.step) {
     case 'services':
       return <ServicesStep flow={flow} />;
@@ -41,6 +56,6 @@ export function BookingSteps({
     case 'time':
       return <TimeStep flow={flow} />;
     case 'summary':
-      return <SummaryStep flow={flow} onBooked={setSavedBooking} />;
+      return <SummaryStep flow={flow} onBooked={onBooked} />;
   }
 }

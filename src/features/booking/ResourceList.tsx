@@ -28,6 +28,7 @@ export function ResourceList({ flow }: { flow: BookingFlow }): ReactNode {
         <ResourceRow
           key={resource.id}
           resource={resource}
+          businessType={business.type}
           selection={flow.selection}
           isChecked={draft.resourceId === resource.id}
           onPress={() => chooseResource(resource.id)}

@@ -1,17 +1,20 @@
-import Goal from 'lucide-react-native/icons/goal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '@/components/Avatar';
 import { ChoiceRow } from '@/components/ChoiceRow';
-import { IconTile } from '@/components/IconTile';
+import { ResourceAvatar } from '@/components/ResourceAvatar';
 import type { SlotSelection } from '@/features/alerts/use-slot-alerts';
 import { i18n } from '@/i18n';
-import type { Availability, BookableResource } from '@/services/api/generated';
-import { formatRelativeDate, formatTime, getLocalDate } from '@/utils/dates';
+import type {
+  Availability,
+  BookableResource,
+  BusinessType,
+} from '@/services/api/generated';
+import { formatRelativeDateTime } from '@/utils/dates';
 import { useAvailabilityQuery } from './use-availability-query';
 
 interface ResourceRowProps {
   resource: BookableResource;
+  businessType: BusinessType;
   selection: SlotSelection;
   isChecked: boolean;
   onPress(): void;
@@ -23,14 +26,14 @@ function formatFirstFreeSlot({ items }: Availability): string {
     .find(({ status }) => status === 'free');
   if (!slot) return i18n.t('booking.noFreeSlot');
   return i18n.t('booking.firstFreeSlot', {
-    date: formatRelativeDate(getLocalDate(slot.start), 'short'),
-    time: formatTime(slot.start),
+    time: formatRelativeDateTime(slot.start),
   });
 }
 
 /** A resource with its first free slot. The same query then opens its grid without a wait. */
 export function ResourceRow({
-  resource: { id, name, kind },
+  resource,
+  businessType,
   selection,
   isChecked,
   onPress,
@@ -38,21 +41,21 @@ export function ResourceRow({
   const { t } = useTranslation();
   const { data, isLoading } = useAvailabilityQuery({
     ...selection,
-    resourceId: id,
+    resourceId: resource.id,
   });
   return (
     <ChoiceRow
       role="radio"
-      title={name}
+      title={resource.name}
       subtitle={
         isLoading ? t('common.loading') : data && formatFirstFreeSlot(data)
       }
       leading={
-        kind === 'pitch' ? (
-          <IconTile icon={Goal} tone="green" size={44} />
-        ) : (
-          <Avatar name={name} />
-        )
+        <ResourceAvatar
+          resource={resource}
+          businessType={businessType}
+          size={44}
+        />
       }
       isChecked={isChecked}
       onPress={onPress}

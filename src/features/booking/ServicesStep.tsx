@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
-import { Callout } from '@/components/Callout';
 import { ChoiceRow } from '@/components/ChoiceRow';
 import { ListGroup } from '@/components/ListGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { joinDetails } from '@/utils/join-details';
+import { formatServiceDuration } from '@/utils/service-duration';
 import { toggleItem } from '@/utils/toggle-item';
 import { formatLowestTotal } from './lowest-total';
 import { ResourceList } from './ResourceList';
+import { ServicesFooter } from './ServicesFooter';
 import { StepLayout } from './StepLayout';
-import { TotalFooter } from './TotalFooter';
 import type { BookingFlow } from './use-booking-flow';
 
 /** Several services at a barbershop; one duration and the pitch at a pitch. */
@@ -20,8 +20,6 @@ export function ServicesStep({ flow }: { flow: BookingFlow }): ReactNode {
   const isPitch = business.type === 'pitch';
   // Leaves out a chosen service that has since left the catalog.
   const chosenIds = flow.services.map(({ id }) => id);
-  const hasServices = chosenIds.length > 0;
-  const hasResource = qualifiedResources.length > 0;
 
   const toggleService = (serviceId: string): void => {
     updateDraft({
@@ -35,18 +33,15 @@ export function ServicesStep({ flow }: { flow: BookingFlow }): ReactNode {
     <StepLayout
       flow={flow}
       title={t(`booking.${business.type}.servicesTitle`)}
-      footer={
-        <>
-          {hasServices && !hasResource && (
-            <Callout tone="amber" message={t('booking.noQualifiedResource')} />
-          )}
-          <TotalFooter flow={flow} canContinue={hasServices && hasResource} />
-        </>
-      }
+      footer={<ServicesFooter flow={flow} />}
     >
-      <AppText variant="bodySmall" color="muted">
-        {t(`booking.${business.type}.servicesHint`)}
-      </AppText>
+      {isPitch ? (
+        <SectionHeader title={t('booking.pitch.durationTitle')} />
+      ) : (
+        <AppText variant="bodySmall" color="muted">
+          {t('booking.barber.servicesHint')}
+        </AppText>
+      )}
       <ListGroup>
         {business.services.map((service) => (
           <ChoiceRow
@@ -54,7 +49,7 @@ export function ServicesStep({ flow }: { flow: BookingFlow }): ReactNode {
             role={isPitch ? 'radio' : 'checkbox'}
             title={service.name}
             subtitle={joinDetails(
-              t('common.duration', { minutes: service.durationMin }),
+              formatServiceDuration(service),
               formatLowestTotal([service]),
             )}
             isChecked={chosenIds.includes(service.id)}

@@ -47,13 +47,13 @@ export function TotalFooter({
             : formatPrice(exactTotalKurus)}
         </AppText>
         <AppText variant="caption" weight="regular" color="muted">
-          {serviceCount === 0 ? t('booking.noServiceChosen') : details}
+          {details}
         </AppText>
       </View>
       <Button
         label={t('common.continue')}
         isDisabled={!canContinue}
-        onPress={goForward}
+        onPress={() => goForward()}
         style={styles.half}
       />
     </Row>

@@ -5,7 +5,7 @@ import type {
   Business,
 } from '@/services/api/generated';
 
-export type BookingStep = 'services' | 'resource' | 'time' | 'summary';
+type BookingStep = 'services' | 'resource' | 'time' | 'summary';
 
 export type BookingParams = {
   businessId: string;
@@ -61,6 +61,18 @@ function listSteps({ type, services, resources }: Business): BookingStep[] {
     steps.push('services');
   if (type === 'barber' && resources.length > 1) steps.push('resource');
   return [...steps, ...TIME_STEPS];
+}
+
+/** Leaves out the resource step, unless it is open, when one resource performs the chosen services. */
+export function listReachableSteps(
+  business: Business,
+  { steps, step, serviceIds }: BookingDraft,
+): BookingStep[] {
+  const hasSoleResource =
+    listQualifiedResources(business, serviceIds).length === 1;
+  return hasSoleResource && step !== 'resource'
+    ? steps.filter((candidate) => candidate !== 'resource')
+    : steps;
 }
 
 export function createRescheduleDraft(booking: Booking): BookingDraft {

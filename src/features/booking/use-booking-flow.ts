@@ -12,6 +12,7 @@ import {
   createRescheduleDraft,
   findService,
   listQualifiedResources,
+  listReachableSteps,
   type BookingDraft,
   type BookingParams,
 } from './booking-draft';
@@ -31,8 +32,10 @@ export interface BookingFlow {
   /** Undefined when any of several resources may serve. */
   resourceName?: string;
   availabilityQuery: AvailabilityQuery;
+  hasPreviousStep: boolean;
   updateDraft(changes: Partial<BookingDraft>): void;
-  goForward(): void;
+  /** Applies `changes`, then opens the step that follows from them. */
+  goForward(changes?: Partial<BookingDraft>): void;
   goBack(): void;
 }
 
@@ -77,11 +80,14 @@ export function useBookingFlow(
     enabled: step === 'time' || step === 'summary',
   });
 
-  const reachableSteps = draft.steps.filter(
-    (candidate) =>
-      candidate !== 'resource' || candidate === step || !soleResource,
-  );
+  const reachableSteps = listReachableSteps(business, draft);
   const stepIndex = reachableSteps.indexOf(step);
+  const hasPreviousStep = stepIndex > 0;
+
+  function goForward(changes: Partial<BookingDraft> = {}): void {
+    const steps = listReachableSteps(business, { ...draft, ...changes });
+    updateDraft({ ...changes, step: steps[steps.indexOf(step) + 1] });
+  }
 
   return {
     business,
@@ -92,10 +98,11 @@ export function useBookingFlow(
     qualifiedResources,
     resourceName,
     availabilityQuery,
+    hasPreviousStep,
     updateDraft,
-    goForward: () => updateDraft({ step: reachableSteps[stepIndex + 1] }),
+    goForward,
     goBack: () =>
-      stepIndex > 0
+      hasPreviousStep
         ? updateDraft({ step: reachableSteps[stepIndex - 1] })
         : navigateBack(),
   };

@@ -14,7 +14,7 @@ import {
 import { playErrorHaptic } from '@/utils/haptics';
 import type { BookingFlow } from './use-booking-flow';
 
-export interface BookingSubmission {
+interface BookingSubmission {
   isPending: boolean;
   /** The last request may have booked the slot; only a retry tells. */
   isOutcomeUnknown: boolean;
@@ -55,21 +55,22 @@ export function useBookingSubmission(
     return data;
   };
 
-  const { mutate, isPending, error } = useMutation({
+  const mutation = useMutation({
     mutationFn: sendRequest,
     meta: { handledErrorCodes: HANDLED_ERROR_CODES },
     onSuccess: onBooked,
     // The summary reads a taken slot or a new price from the availability, so
     // the mutation stays pending until that is current.
-    async onError(refusal) {
-      const code = getErrorCode(refusal);
+    async onError(error) {
+      const code = getErrorCode(error);
       if (!code || !HANDLED_ERROR_CODES.includes(code)) return;
       const { isError } = await availabilityQuery.refetch();
-      if (isError) showToast(getErrorMessage(refusal), 'error');
+      if (isError) showToast(getErrorMessage(error), 'error');
       else playErrorHaptic();
     },
   });
 
+  const { mutate, isPending, error } = mutation;
   return {
     isPending,
     isOutcomeUnknown:

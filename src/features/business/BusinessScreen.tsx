@@ -4,6 +4,7 @@ import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryContent } from '@/components/QueryContent';
@@ -28,7 +29,8 @@ export function BusinessScreen(): ReactNode {
     distanceM?: string;
   }>();
   const query = useQuery(getBusinessOptions({ path: { businessId } }));
-  const refreshControl = useRefreshControl(query.refetch);
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(query.refetch, insets.top);
   const [isCoverVisible, setIsCoverVisible] = useState(true);
 
   // A link with a malformed businessId fails validation.

@@ -27,6 +27,8 @@ export function LocationCard({
   return (
     <Card isFlush style={styles.card}>
       <View
+        // Flattening this view once the map loads would detach the native map.
+        collapsable={false}
         aria-hidden={!isMapLoaded}
         style={[styles.map, !isMapLoaded && styles.loadingMap]}
       >

@@ -1,10 +1,8 @@
-import Goal from 'lucide-react-native/icons/goal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { Avatar } from '@/components/Avatar';
-import { IconTile } from '@/components/IconTile';
+import { ResourceAvatar } from '@/components/ResourceAvatar';
 import { SectionHeader } from '@/components/SectionHeader';
 import type { Business } from '@/services/api/generated';
 import { spacing } from '@/theme/tokens';
@@ -17,13 +15,13 @@ export function ResourceList({ business }: { business: Business }): ReactNode {
     <>
       <SectionHeader title={t(`business.resources.${business.type}`)} />
       <View style={styles.grid}>
-        {business.resources.map(({ id, name, kind }) => (
-          <View key={id} style={styles.resource}>
-            {kind === 'pitch' ? (
-              <IconTile icon={Goal} tone="green" size={PICTURE_SIZE} />
-            ) : (
-              <Avatar name={name} size={PICTURE_SIZE} />
-            )}
+        {business.resources.map((resource) => (
+          <View key={resource.id} style={styles.resource}>
+            <ResourceAvatar
+              resource={resource}
+              businessType={business.type}
+              size={PICTURE_SIZE}
+            />
             <AppText
               variant="caption"
               color="secondary"
@@ -31,7 +29,7 @@ export function ResourceList({ business }: { business: Business }): ReactNode {
               numberOfLines={2}
               style={styles.name}
             >
-              {name}
+              {resource.name}
             </AppText>
           </View>
         ))}

@@ -6,9 +6,10 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { SectionHeader } from '@/components/SectionHeader';
-import type { Business } from '@/services/api/generated';
+import type { BookableService, Business } from '@/services/api/generated';
 import { createStyleHook } from '@/theme/create-style-hook';
 import { spacing } from '@/theme/tokens';
+import { formatServiceDuration } from '@/utils/service-duration';
 import { formatPriceRange } from './format';
 
 export function ServiceList({ business }: { business: Business }): ReactNode {
@@ -21,10 +22,7 @@ export function ServiceList({ business }: { business: Business }): ReactNode {
         <Row key={service.id} style={styles.row}>
           <View style={styles.text}>
             <AppText variant="subheading">{service.name}</AppText>
-            <AppText variant="bodySmall" color="muted">
-              {`${t('common.duration', { minutes: service.durationMin })} · `}
-              <AppText variant="label">{formatPriceRange(service)}</AppText>
-            </AppText>
+            <ServiceDetails service={service} />
           </View>
           <Button
             variant="tonal"
@@ -40,6 +38,16 @@ export function ServiceList({ business }: { business: Business }): ReactNode {
         </Row>
       ))}
     </View>
+  );
+}
+
+function ServiceDetails({ service }: { service: BookableService }): ReactNode {
+  const duration = formatServiceDuration(service);
+  return (
+    <AppText variant="bodySmall" color="muted">
+      {duration ? `${duration} · ` : null}
+      <AppText variant="label">{formatPriceRange(service)}</AppText>
+    </AppText>
   );
 }
 

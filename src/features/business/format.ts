@@ -2,11 +2,13 @@ import { getLocale, i18n } from '@/i18n';
 import type { BookableService, OpenState } from '@/services/api/generated';
 import {
   addDays,
-  formatRelativeDate,
+  DAY_MS,
+  formatRelativeDateTime,
   formatTime,
   getLocalDate,
   getToday,
 } from '@/utils/dates';
+import { joinDetails } from '@/utils/join-details';
 import { formatPrice } from '@/utils/money';
 
 const MIN_DISTANCE_KM = 0.1;
@@ -21,14 +23,14 @@ export function formatLocation(
   const numberFormat = new Intl.NumberFormat(getLocale(), {
     maximumFractionDigits: distanceKm < 10 ? 1 : 0,
   });
-  return `${district} · ${numberFormat.format(distanceKm)} km`;
+  return joinDetails(district, `${numberFormat.format(distanceKm)} km`);
 }
 
 /** "Today 14:30". A weekday names only the coming six days; later ones get their date. */
 export function formatUpcomingTime(instant: string): string {
   const date = getLocalDate(instant);
   const dateFormat = date < addDays(getToday(), 7) ? 'weekdayShort' : 'short';
-  return `${formatRelativeDate(date, dateFormat)} ${formatTime(instant)}`;
+  return formatRelativeDateTime(instant, dateFormat);
 }
 
 /** The next closing or opening; null when closed on every bookable date. */
@@ -38,7 +40,7 @@ export function formatNextOpenChange({
   opensAt,
 }: OpenState): string | null {
   if (closesAt) {
-    const isWithinDay = Date.parse(closesAt) - Date.now() < 24 * 60 * 60_000;
+    const isWithinDay = Date.parse(closesAt) - Date.now() < DAY_MS;
     const time = isWithinDay
       ? formatTime(closesAt)
       : formatUpcomingTime(closesAt);

@@ -169,7 +169,7 @@ test('near me stays off when the phone has no position', async () => {
   await pressNearMe();
 
   expect(
-    await screen.findByText('Couldn’t find your location'),
+    await screen.findByText('Could not find your location'),
   ).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: 'Near me' })).not.toBeChecked();
 });

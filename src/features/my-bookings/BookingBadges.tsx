@@ -8,6 +8,7 @@ import { Row } from '@/components/Row';
 import { i18n } from '@/i18n';
 import type { Booking } from '@/services/api/generated';
 import { spacing } from '@/theme/tokens';
+import { MINUTE_MS } from '@/utils/dates';
 import { isUpcoming } from './booking-actions';
 
 interface BookingBadgesProps {
@@ -22,8 +23,11 @@ const STATUS_TONES = {
 } as const;
 const MAX_COUNTDOWN_HOURS = 6;
 
-function formatCountdown(start: string, nowMs: number): string | undefined {
-  const minutes = Math.ceil((Date.parse(start) - nowMs) / 60_000);
+function formatTimeUntilStart(
+  start: string,
+  nowMs: number,
+): string | undefined {
+  const minutes = Math.ceil((Date.parse(start) - nowMs) / MINUTE_MS);
   if (minutes <= 0) return i18n.t('myBookings.started');
   if (minutes < 60) return i18n.t('myBookings.inMinutes', { minutes });
   const hours = Math.floor(minutes / 60);
@@ -41,7 +45,7 @@ export function BookingBadges({
   const { t } = useTranslation();
   const { status, seriesId } = booking;
   const countdown =
-    isUpcoming(booking, nowMs) && formatCountdown(booking.start, nowMs);
+    isUpcoming(booking, nowMs) && formatTimeUntilStart(booking.start, nowMs);
   if (!countdown && !seriesId && status === 'confirmed') return null;
 
   return (
@@ -50,11 +54,15 @@ export function BookingBadges({
       {status !== 'confirmed' && (
         <Badge
           tone={STATUS_TONES[status]}
-          label={t(`myBookings.status.${status}`)}
+          label={t(
+            status === 'noshow'
+              ? 'myBookings.missed'
+              : `common.bookingStatus.${status}`,
+          )}
         />
       )}
       {seriesId ? (
-        <Badge icon={Repeat} tone="violet" label={t('myBookings.series')} />
+        <Badge icon={Repeat} tone="violet" label={t('common.series')} />
       ) : null}
     </Row>
   );

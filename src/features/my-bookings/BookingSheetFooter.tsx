@@ -34,6 +34,7 @@ export function BookingSheetFooter({
     return (
       <Button
         label={t('myBookings.bookAgain')}
+        requiresConnection
         onPress={() => {
           onClose();
           openRebooking(booking);

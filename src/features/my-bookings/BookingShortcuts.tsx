@@ -104,6 +104,7 @@ const useStyles = createStyleHook(({ palette }) => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md,
     borderRadius: radius.control,
     backgroundColor: palette.tones.accent.tint,

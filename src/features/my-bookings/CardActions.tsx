@@ -34,6 +34,7 @@ export function CardActions({ booking, nowMs }: CardActionsProps): ReactNode {
         icon={RotateCcw}
         color="accent"
         label={t('myBookings.bookAgain')}
+        requiresConnection
         onPress={() => openRebooking(booking)}
       />
     );

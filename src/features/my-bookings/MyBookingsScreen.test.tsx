@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Share } from 'react-native';
+import { RefreshControl, Share } from 'react-native';
 import {
   ALERT,
   createAlertList,
@@ -179,4 +180,24 @@ test('deletes an alert after a confirmation', async () => {
   await pressButton('Delete');
 
   expect(await screen.findByText('Alert deleted')).toBeOnTheScreen();
+});
+
+test('pull to refresh also reloads the alerts', async () => {
+  const requests = renderBookings([createBooking()]);
+  await screen.findByRole('button', { name: 'Cancel' });
+
+  await act(async () =>
+    screen.UNSAFE_getByType(RefreshControl).props.onRefresh(),
+  );
+
+  expect(filterRequests(requests, 'GET /alerts')).toHaveLength(2);
+});
+
+test('"Book again" is disabled while offline', async () => {
+  renderBookings([createBooking({ status: 'completed' })]);
+  const button = await screen.findByRole('button', { name: 'Book again' });
+
+  act(() => onlineManager.setOnline(false));
+
+  expect(button).toBeDisabled();
 });

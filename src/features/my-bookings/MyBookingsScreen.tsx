@@ -1,5 +1,5 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
@@ -11,7 +11,10 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { TabHeader } from '@/components/TabHeader';
 import { AlertsSection } from '@/features/alerts/AlertsSection';
 import { useNow } from '@/hooks/use-now';
-import { listBookingsInfiniteOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import {
+  listAlertsQueryKey,
+  listBookingsInfiniteOptions,
+} from '@/services/api/generated/@tanstack/react-query.gen';
 import { cursorPagination } from '@/services/api/pagination';
 import { BookingCard } from './BookingCard';
 import { BookingSheet } from './BookingSheet';
@@ -22,7 +25,7 @@ const MAX_BOOKINGS_ABOVE_ALERTS = 4;
 export function MyBookingsScreen(): ReactNode {
   const { t } = useTranslation();
   const nowMs = useNow();
-  const isFocused = useIsFocused();
+  const queryClient = useQueryClient();
   const params = useLocalSearchParams<{
     period?: string;
     bookingId?: string;
@@ -48,6 +51,11 @@ export function MyBookingsScreen(): ReactNode {
       : `${t('myBookings.upcoming.tab')} (${upcomingCount}${upcomingQuery.hasNextPage ? '+' : ''})`;
   const alerts = period === 'upcoming' ? <AlertsSection /> : undefined;
   const areAlertsFirst = upcomingCount > MAX_BOOKINGS_ABOVE_ALERTS;
+  const refetchWithAlerts = (): Promise<unknown> =>
+    Promise.all([
+      query.refetch(),
+      queryClient.refetchQueries({ queryKey: listAlertsQueryKey() }),
+    ]);
 
   return (
     <Screen isTab>
@@ -63,7 +71,7 @@ export function MyBookingsScreen(): ReactNode {
       </TabHeader>
       <PagedList
         key={period}
-        query={query}
+        query={{ ...query, refetch: refetchWithAlerts }}
         extraData={nowMs}
         renderItem={({ item }) => (
           <BookingCard
@@ -86,7 +94,7 @@ export function MyBookingsScreen(): ReactNode {
           />
         }
       />
-      {isFocused && params.bookingId ? (
+      {params.bookingId ? (
         <BookingSheet
           bookingId={params.bookingId}
           listedBooking={bookings.find(({ id }) => id === params.bookingId)}

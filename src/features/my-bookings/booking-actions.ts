@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { Share } from 'react-native';
 import { showToast } from '@/components/toast-store';
 import { formatAddress } from '@/features/booking/format';
 import { i18n } from '@/i18n';
@@ -7,6 +6,7 @@ import type { Booking } from '@/services/api/generated';
 import type { CalendarService } from '@/services/device/calendar';
 import { formatDate, formatTimeRange, getLocalDate } from '@/utils/dates';
 import { joinDetails } from '@/utils/join-details';
+import { getMapUrl, shareText } from '@/utils/links';
 import { formatPrice } from '@/utils/money';
 import { formatPhone } from '@/utils/phone';
 
@@ -52,11 +52,9 @@ export function shareBooking(booking: Booking): void {
     `${formatDate(getLocalDate(start))}, ${formatTimeRange(start, end)}`,
     `${i18n.t('common.total')}: ${formatPrice(booking.totalKurus)}`,
     formatAddress(business),
-    `https://www.google.com/maps/search/?api=1&query=${business.lat}%2C${business.lng}`,
+    getMapUrl(business),
   ].join('\n');
-  Share.share({ message }).catch(() =>
-    showToast(i18n.t('myBookings.shareFailed'), 'error'),
-  );
+  shareText(message);
 }
 
 export function addToCalendar(

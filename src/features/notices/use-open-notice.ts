@@ -3,6 +3,7 @@ import { router, type Href } from 'expo-router';
 import { useCallback } from 'react';
 import { showToast } from '@/components/toast-store';
 import { openCustomerSide, openPanel } from '@/features/panel/panel-navigation';
+import { navigateAfterDiscard } from '@/hooks/use-unsaved-changes';
 import { i18n } from '@/i18n';
 import type { AgendaTarget, NoticeTarget } from '@/services/api/generated';
 import { markNoticeReadMutation } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -14,16 +15,20 @@ import {
 
 function openAgenda({ businessId, date, bookingId }: AgendaTarget): void {
   const membership = findMembership(businessId);
-  if (membership)
+  if (!membership) return showToast(i18n.t('errors.forbidden'), 'error');
+  void navigateAfterDiscard(() =>
     openPanel(membership, {
       pathname: '/agenda',
       params: { date, ...(bookingId && { bookingId }) },
-    });
-  else showToast(i18n.t('errors.forbidden'), 'error');
+    }),
+  );
 }
 
-function openCustomerScreen(href: Href): void {
-  if (useSessionStore.getState().side === 'panel') openCustomerSide(href);
+function openCustomerScreen(href: Href, { isTab = false } = {}): void {
+  if (useSessionStore.getState().side === 'panel')
+    void navigateAfterDiscard(() => openCustomerSide(href));
+  // From a screen above the tabs, `push` would add a second tab navigator.
+  else if (isTab && router.canDismiss()) router.dismissTo(href);
   else router.push(href);
 }
 
@@ -32,10 +37,13 @@ function openTarget(target: NoticeTarget): void {
     case 'agenda':
       return openAgenda(target);
     case 'booking':
-      return openCustomerScreen({
-        pathname: '/bookings',
-        params: { bookingId: target.bookingId },
-      });
+      return openCustomerScreen(
+        {
+          pathname: '/bookings',
+          params: { bookingId: target.bookingId },
+        },
+        { isTab: true },
+      );
     case 'business':
       return openCustomerScreen(`/business/${target.businessId}`);
     case 'slot':

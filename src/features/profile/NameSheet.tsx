@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { FormSheet } from '@/components/FormSheet';
 import { FormTextField } from '@/components/FormTextField';
-import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/toast-store';
 import { updateMeMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import {
@@ -30,18 +29,12 @@ export function NameSheet({ onClose }: { onClose(): void }): ReactNode {
   const submit = form.handleSubmit((body) => updateName.mutate({ body }));
 
   return (
-    <Sheet
+    <FormSheet
       title={t('profile.editName')}
-      hasUnsavedChanges={form.formState.isDirty}
+      control={form.control}
+      isBusy={updateName.isPending}
+      onSubmit={submit}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('common.save')}
-          isBusy={updateName.isPending}
-          requiresConnection
-          onPress={submit}
-        />
-      }
     >
       <AppText variant="bodySmall" color="muted">
         {t('auth.nameHint')}
@@ -55,6 +48,6 @@ export function NameSheet({ onClose }: { onClose(): void }): ReactNode {
         autoComplete="name"
         enterKeyHint="done"
       />
-    </Sheet>
+    </FormSheet>
   );
 }

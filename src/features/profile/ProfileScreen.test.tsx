@@ -57,7 +57,7 @@ test('saves the chosen language', async () => {
 
 test.each([
   [/^Push notifications/, { notificationsEnabled: false }],
-  [/^Business news/, { broadcastsEnabled: false }],
+  [/^Business announcements/, { broadcastsEnabled: false }],
 ])('the switch %s saves only its own setting', async (name, expectedBody) => {
   const requests = mockApi(REPLIES);
   await renderProfile();
@@ -71,12 +71,12 @@ test('a switch reverts when saving fails', async () => {
   mockApi({ 'PATCH /me': createErrorReply(500, 'internal_error') });
   await renderProfile();
 
-  await pressControl('switch', /^Business news/);
+  await pressControl('switch', /^Business announcements/);
 
   await screen.findByText(/Something went wrong/);
   await waitFor(() =>
     expect(
-      screen.getByRole('switch', { name: /^Business news/ }),
+      screen.getByRole('switch', { name: /^Business announcements/ }),
     ).toBeChecked(),
   );
 });
@@ -86,7 +86,7 @@ test.each([
   ['button', /^Create business/],
   ['button', /^Language/],
   ['switch', /^Push notifications/],
-  ['switch', /^Business news/],
+  ['switch', /^Business announcements/],
   ['button', 'Sign out'],
   ['button', 'Delete account'],
 ])('offline, the %s %s is disabled', async (role, name) => {

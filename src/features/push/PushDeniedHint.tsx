@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Callout } from '@/components/Callout';
 import { useSessionStore } from '@/services/session/session-store';
+import { openPushPrompt } from './push-prompt-store';
 import { usePushPermission } from './use-push-permission';
-import { openPushPrompt } from './use-push-prompt';
 
 /** Says that notices reach only the inbox, and how to change that. Renders nothing while push works. */
 export function PushDeniedHint({

@@ -3,9 +3,10 @@ import { createErrorReply, mockApi } from '@test/api-mock';
 import { createFakePush } from '@test/fake-push';
 import { renderScreen, TEST_USER } from '@test/render-screen';
 import { Button } from '@/components/Button';
+import { useSessionStore } from '@/services/session/session-store';
+import { openPushPrompt, openPushPromptOnce } from './push-prompt-store';
 import { PushDeniedHint } from './PushDeniedHint';
 import { PushHost } from './PushHost';
-import { usePushPrompt } from './use-push-prompt';
 
 const REPLIES = {
   'PATCH /me': ({ body }) => ({ ...TEST_USER, ...body }),
@@ -13,7 +14,7 @@ const REPLIES = {
 };
 
 function BookButton() {
-  return <Button label="Book" onPress={usePushPrompt()} />;
+  return <Button label="Book" onPress={openPushPromptOnce} />;
 }
 
 function renderHost(pushOptions, children = <BookButton />) {
@@ -43,7 +44,7 @@ test('explains push before the system prompt', async () => {
 
   await pressButton('Book');
 
-  expect(await screen.findByText("Know when it's your turn")).toBeOnTheScreen();
+  expect(await screen.findByText('Know when it’s your turn')).toBeOnTheScreen();
   expect(push.requestPermission).not.toHaveBeenCalled();
 });
 
@@ -54,7 +55,7 @@ test('does not ask again after "Not now"', async () => {
 
   await pressButton('Book');
 
-  expect(screen.queryByText("Know when it's your turn")).toBeNull();
+  expect(screen.queryByText('Know when it’s your turn')).toBeNull();
 });
 
 test('saves the broadcast choice before it registers the token', async () => {
@@ -64,7 +65,7 @@ test('saves the broadcast choice before it registers the token', async () => {
 
   await userEvent.press(
     await screen.findByRole('checkbox', {
-      name: 'Also send business news',
+      name: 'Also send business announcements',
     }),
   );
   await pressButton('Turn on notifications');
@@ -122,4 +123,15 @@ test('the hint offers the system settings once permission is denied', async () =
     await screen.findByRole('button', { name: 'Open settings' }),
   ).toBeOnTheScreen();
   expect(screen.getByText(/will only appear in your inbox/)).toBeOnTheScreen();
+});
+
+test('a repeated explanation starts from the earlier broadcast choice', async () => {
+  renderHost();
+
+  act(() => {
+    useSessionStore.setState({ pushChoice: 'accepted' });
+    openPushPrompt();
+  });
+
+  expect(await screen.findByRole('checkbox')).toBeChecked();
 });

@@ -2,9 +2,9 @@ import { useEffect, type ReactNode } from 'react';
 import { useOpenNotice } from '@/features/notices/use-open-notice';
 import { useDeviceServices } from '@/services/device/DeviceServices';
 import { useSessionStore } from '@/services/session/session-store';
+import { openPushPromptOnce, usePushPromptStore } from './push-prompt-store';
 import { PushPromptDialog } from './PushPromptDialog';
 import { usePushPermission } from './use-push-permission';
-import { usePushPrompt, usePushPromptStore } from './use-push-prompt';
 import { usePushRegistration } from './use-push-registration';
 
 function closePushPrompt(): void {
@@ -15,7 +15,6 @@ function closePushPrompt(): void {
 export function PushHost(): ReactNode {
   const { push } = useDeviceServices();
   const openNotice = useOpenNotice();
-  const promptForPush = usePushPrompt();
   const permission = usePushPermission();
   const isPanel = useSessionStore((state) => state.side === 'panel');
   const isOpen = usePushPromptStore((state) => state.isOpen);
@@ -25,8 +24,8 @@ export function PushHost(): ReactNode {
 
   // Staff, and users who sign in again, need push before they next make a booking.
   useEffect(() => {
-    if (isPanel || permission === 'granted') promptForPush();
-  }, [isPanel, permission, promptForPush]);
+    if (isPanel || permission === 'granted') openPushPromptOnce();
+  }, [isPanel, permission]);
 
   useEffect(() => closePushPrompt, []);
 

@@ -24,15 +24,20 @@ import { PUSH_PERMISSION_QUERY_KEY } from './use-push-permission';
 export function PushPromptDialog({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const { push } = useDeviceServices();
-  const isMember = useCurrentUser().memberships.length > 0;
-  const [broadcastsEnabled, setBroadcastsEnabled] = useState(false);
+  const user = useCurrentUser();
+  const isMember = user.memberships.length > 0;
+  // Before the first choice, `user.broadcastsEnabled` is only the server's default.
+  const hasChosen = useSessionStore((state) => state.pushChoice === 'accepted');
+  const [broadcastsEnabled, setBroadcastsEnabled] = useState(
+    hasChosen && user.broadcastsEnabled,
+  );
 
   const enablePush = useMutation({
     async mutationFn() {
-      const { data: user } = await updateMe({
+      const { data: updatedUser } = await updateMe({
         body: { notificationsEnabled: true, broadcastsEnabled },
       });
-      updateSessionUser(user);
+      updateSessionUser(updatedUser);
       return push.requestPermission();
     },
     onSuccess(permission) {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
+import { useIsForeground } from '@/hooks/use-is-foreground';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { registerPushToken } from '@/services/api/generated';
-import { useIsForeground } from '@/services/api/connectivity';
 import { useDeviceServices } from '@/services/device/DeviceServices';
 import type { PushToken } from '@/services/device/push';
 import { useSessionStore } from '@/services/session/session-store';

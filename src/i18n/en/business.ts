@@ -12,16 +12,15 @@ export const business: typeof source = {
   services: { barber: 'Services', pitch: 'Match lengths' },
   resources: { barber: 'Barbers', pitch: 'Pitches' },
   notBookable:
-    'This business isn’t taking bookings in the app right now. Call to ask.',
+    'This business is not taking bookings in the app right now. Call to ask.',
   policies: {
     title: 'Good to know',
-    payment: 'You pay at the venue.',
     cancelUntilStart: 'You can cancel until your booking starts.',
     cancelUntilMinutes:
       'You can cancel until {{minutes}} min before your booking.',
-    cancelUntilHours: 'You can cancel until {{hours}} hr before your booking.',
+    cancelUntilHours: 'You can cancel until {{hours}} h before your booking.',
     alert:
-      'If your time is taken, set an alert and we’ll tell you when it frees up.',
+      'If your time is taken, set an alert and we will tell you when it frees up.',
   },
   favorite: {
     label: 'Favorite: {{name}}',
@@ -29,7 +28,6 @@ export const business: typeof source = {
     removed: 'Removed from your favorites',
   },
   shareMessage: 'Book {{name}} ({{district}}) on Sıra Sende: {{link}}',
-  shareFailed: 'Couldn’t open sharing.',
   notFound: {
     title: 'Business not found',
     hint: 'It may have closed, or the link is wrong.',

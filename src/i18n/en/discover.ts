@@ -26,7 +26,7 @@ export const discover: typeof source = {
     deniedTitle: 'Location access is off',
     deniedHint:
       'Businesses are sorted by name. Allow location access to see the nearest first.',
-    unavailableTitle: 'Couldn’t find your location',
+    unavailableTitle: 'Could not find your location',
     unavailableHint:
       'Businesses are sorted by name. Check that location is turned on for your phone.',
   },

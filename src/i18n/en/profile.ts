@@ -9,7 +9,7 @@ export const profile: typeof source = {
   language: 'Language',
   notifications: 'Push notifications',
   notificationsHint: 'Confirmations, reminders and freed slots',
-  broadcasts: 'Business news',
+  broadcasts: 'Business announcements',
   broadcastsHint: 'From places you have booked',
   account: 'Account',
   signOut: 'Sign out',
@@ -33,16 +33,16 @@ export const profile: typeof source = {
   privacy: {
     title: 'Privacy notice',
     intro:
-      "We use your data only for the purposes below. We don't sell it or track you for advertising. This notice is given under Turkey's Personal Data Protection Law No. 6698 (KVKK).",
+      'We use your data only for the purposes below. We do not sell it or track you for advertising. This notice is given under Turkey’s Personal Data Protection Law No. 6698 (KVKK).',
     controller: 'Data controller',
     sections: {
       collected: {
         title: 'What we store',
         items: [
           'The phone number and name you enter in the app, and your language and notification choices.',
-          'Your bookings, slot alerts, favourites, notifications and business memberships.',
+          'Your bookings, slot alerts, favorites, notifications and business memberships.',
           'What a business enters about you: name, number, a note, no-shows and a booking block.',
-          "Your phone's push token, if you turn on notifications.",
+          'Your phone’s push token, if you turn on notifications.',
           'If you create a business: its name, phone, address, location and photo. All users can see these.',
         ],
       },
@@ -51,7 +51,7 @@ export const profile: typeof source = {
         items: [
           'To sign you in, make your bookings and keep you informed. Legal basis: performing our contract with you.',
           'To prevent abuse, we count sign-in attempts by number and IP address. Legal basis: legitimate interest.',
-          'Business news is pushed only with your consent. You can withdraw it in Profile.',
+          'Business announcements are pushed only with your consent. You can withdraw it in Profile.',
           'When you sort by distance, your location is sent to the server but not stored there.',
         ],
       },

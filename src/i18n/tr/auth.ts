@@ -4,7 +4,7 @@ export const auth = {
   phoneTitle: 'Telefonunla giriş yap',
   phoneHint: 'Şifre yok. SMS ile 6 haneli bir kod göndereceğiz.',
   sendCode: 'Kod gönder',
-  privacyLead: 'Verilerini nasıl kullandığımız:',
+  privacyLead: 'Verilerini nasıl kullanıyoruz?',
   privacyLink: 'Aydınlatma metni',
   codeTitle: 'Kodu gir',
   codeHint: '6 haneli kodu şu numaraya gönderdik:',

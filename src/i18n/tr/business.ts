@@ -10,10 +10,9 @@ export const business = {
   services: { barber: 'Hizmetler', pitch: 'Maç süreleri' },
   resources: { barber: 'Berberler', pitch: 'Sahalar' },
   notBookable:
-    'Bu işletme şu an uygulamadan randevu almıyor. Arayarak bilgi alabilirsin.',
+    'Bu işletme şu an uygulamadan randevu vermiyor. Arayarak bilgi alabilirsin.',
   policies: {
     title: 'Bilmen gerekenler',
-    payment: 'Ödemeyi işletmede yaparsın.',
     cancelUntilStart: 'Randevun başlayana kadar iptal edebilirsin.',
     cancelUntilMinutes:
       'Randevuna {{minutes}} dakika kalana kadar iptal edebilirsin.',
@@ -28,7 +27,6 @@ export const business = {
   },
   shareMessage:
     '{{name}} ({{district}}) için Sıra Sende’den randevu al: {{link}}',
-  shareFailed: 'Paylaşım açılamadı.',
   notFound: {
     title: 'İşletme bulunamadı',
     hint: 'Kapanmış olabilir ya da bağlantı hatalı.',

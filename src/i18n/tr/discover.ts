@@ -1,7 +1,7 @@
 export const discover = {
   searchPlaceholder: 'İşletme veya semt ara',
   allTypes: 'Tümü',
-  nearMe: 'Yakınım',
+  nearMe: 'Yakınımda',
   favorites: 'Favorilerin',
   otherBusinesses: 'Diğer işletmeler',
   priceFrom: '{{price}}+',

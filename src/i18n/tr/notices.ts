@@ -3,7 +3,7 @@ export const notices = {
   emptyHint:
     'Randevu onayları, hatırlatmalar ve boşalan saatler burada görünür.',
   findBusiness: 'Berber ya da saha bul',
-  markAllRead: 'Tümünü okundu işaretle',
+  markAllRead: 'Tümünü okundu olarak işaretle',
   allMarkedRead: 'Tümü okundu olarak işaretlendi',
   unread: 'Okunmadı',
   tabWithUnread: 'Bildirimler, okunmamış: {{unreadCount}}',

@@ -8,7 +8,7 @@ export const profile = {
   notifications: 'Anlık bildirimler',
   notificationsHint: 'Onaylar, hatırlatmalar ve boşalan saatler',
   broadcasts: 'İşletme duyuruları',
-  broadcastsHint: 'Gittiğin yerlerden haberler',
+  broadcastsHint: 'Gittiğin yerlerden duyurular',
   account: 'Hesap',
   signOut: 'Çıkış yap',
   signOutTitle: 'Çıkış yapmak istiyor musun?',
@@ -50,7 +50,7 @@ export const profile = {
           'Giriş yapman, randevu alman ve haberdar olman için. Dayanak: sözleşmenin kurulması ve ifası.',
           'Kötüye kullanımı önlemek için giriş denemelerini numarana ve IP adresine göre sayarız. Dayanak: meşru menfaat.',
           'İşletme duyuruları telefonuna yalnızca izin verirsen gelir. İznini Profil ekranından geri alabilirsin.',
-          'Yakınım sıralamasında konumun sunucuya gönderilir ama orada saklanmaz.',
+          'Yakınımda sıralamasında konumun sunucuya gönderilir ama orada saklanmaz.',
         ],
       },
       recipients: {

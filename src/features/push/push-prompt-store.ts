@@ -7,11 +7,7 @@ export function openPushPrompt(): void {
   usePushPromptStore.setState({ isOpen: true });
 }
 
-function openPushPromptOnce(): void {
+/** Call it when push first becomes useful. It asks once per sign-in. */
+export function openPushPromptOnce(): void {
   if (useSessionStore.getState().pushChoice === 'unasked') openPushPrompt();
-}
-
-/** Returns the function to call when push first becomes useful. It asks once per sign-in. */
-export function usePushPrompt(): () => void {
-  return openPushPromptOnce;
 }
