@@ -1,6 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
-import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { getErrorCode, getErrorMessage } from '@/services/api/errors';
 import { EmptyState } from './EmptyState';
 import { ListSkeleton } from './ListSkeleton';
+import { NotFoundState } from './NotFoundState';
 
 export interface QueryState<Data> {
   data: Data | undefined;
@@ -42,16 +42,7 @@ export function QueryContent<Data>({
       />
     );
   }
-  if (errorCode === 'not_found') {
-    return (
-      <EmptyState
-        icon={SearchX}
-        tone="neutral"
-        title={t('common.states.notFoundTitle')}
-        hint={t('errors.not_found')}
-      />
-    );
-  }
+  if (errorCode === 'not_found') return <NotFoundState />;
   if (query.data !== undefined) return children(query.data);
   if (!isOnline) {
     return (
