@@ -18,6 +18,30 @@ export function runAdminStatement(
   return runStatement(replaceDatabaseName(databaseUrl, 'postgres'), statement);
 }
 
+/** Ends this role's connections to the database. It may not end those of autovacuum. */
+export function terminateConnections(
+  databaseUrl: string,
+  name: string,
+): Promise<void> {
+  return runAdminStatement(
+    databaseUrl,
+    `select pg_terminate_backend(pid, 5000) from pg_stat_activity
+    where datname = ${pg.escapeLiteral(name)} and usename = current_user`,
+  );
+}
+
+/** A plain drop stops autovacuum by itself, whereas `with (force)` fails on it. */
+export async function dropDatabase(
+  databaseUrl: string,
+  name: string,
+): Promise<void> {
+  await terminateConnections(databaseUrl, name);
+  await runAdminStatement(
+    databaseUrl,
+    `drop database if exists ${pg.escapeIdentifier(name)}`,
+  );
+}
+
 export async function createDatabaseIfMissing(
   databaseUrl: string,
 ): Promise<void> {

@@ -1,17 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import {
+  dropDatabase,
   replaceDatabaseName,
   runAdminStatement,
+  terminateConnections,
 } from '../dev/admin-database.ts';
 import { readDatabaseUrl } from '../src/config.ts';
-
-/** Skips autovacuum, which only a superuser may terminate. */
-function terminateConnections(url, name) {
-  return runAdminStatement(
-    url,
-    `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}' and usename = current_user`,
-  );
-}
 
 /** Creates a database beside the one in DATABASE_URL, which tests never touch. */
 export async function createTestDatabase(templateName = 'template1') {
@@ -24,10 +18,7 @@ export async function createTestDatabase(templateName = 'template1') {
   return {
     name,
     url,
-    async drop() {
-      await terminateConnections(url, name);
-      await runAdminStatement(url, `drop database ${name}`);
-    },
+    drop: () => dropDatabase(url, name),
     /** Drops and refuses every connection to this database, as an outage does. */
     async startOutage() {
       await runAdminStatement(

@@ -2,7 +2,7 @@ import type { AppContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { ApiError } from '../../http/errors.ts';
 import { lockSignInCode } from '../auth/repository.ts';
-import { findSchedules } from '../availability/schedule-cache.ts';
+import { listSchedules } from '../availability/schedule-cache.ts';
 import { cancelBookings } from '../bookings/cancel-bookings.ts';
 import { publishEvents } from '../events/publish-events.ts';
 import {
@@ -71,7 +71,7 @@ async function removeFromBusinesses(
     businessIds,
     now,
   );
-  const schedules = await findSchedules(
+  const schedules = await listSchedules(
     transaction,
     bookings.map(({ businessId }) => businessId),
   );

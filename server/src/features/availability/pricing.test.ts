@@ -8,7 +8,11 @@ import {
   toEpochMs,
 } from '../../../test/schedule-factories.ts';
 import { FRIDAY, MONDAY, SATURDAY, SUNDAY } from '../../../test/time.ts';
-import { priceRulesOverlap, priceSelection, priceServices } from './pricing.ts';
+import {
+  hasPriceRuleOverlap,
+  priceSelection,
+  priceServices,
+} from './pricing.ts';
 import { resolveSelection } from './selection.ts';
 
 const nightRule = {
@@ -91,7 +95,7 @@ test('two rules overlap exactly when some hour of the week is priced by both', (
         ),
       );
 
-      expect(priceRulesOverlap(left, right)).toBe(hasSharedHour);
+      expect(hasPriceRuleOverlap(left, right)).toBe(hasSharedHour);
     }),
     PROPERTY_OPTIONS,
   );

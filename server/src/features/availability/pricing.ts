@@ -78,7 +78,7 @@ export function sumDurationMin(services: { durationMin: number }[]): number {
   return services.reduce((total, { durationMin }) => total + durationMin, 0);
 }
 
-export function priceRulesOverlap(
+export function hasPriceRuleOverlap(
   left: RulePeriod,
   right: RulePeriod,
 ): boolean {

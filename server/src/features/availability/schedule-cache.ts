@@ -50,7 +50,7 @@ export async function resolveSchedule(
 }
 
 /** Archived businesses are omitted. */
-export async function findSchedules(
+export async function listSchedules(
   db: Database,
   businessIds: string[],
 ): Promise<Schedule[]> {
@@ -61,7 +61,7 @@ export async function getSchedule(
   db: Database,
   businessId: string,
 ): Promise<Schedule> {
-  return getOnlySchedule(await findSchedules(db, [businessId]), businessId);
+  return getOnlySchedule(await listSchedules(db, [businessId]), businessId);
 }
 
 /** Takes one round trip while the cached schedule is current. */

@@ -1,6 +1,6 @@
 import type { AppContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
-import { priceRulesOverlap } from '../availability/pricing.ts';
+import { hasPriceRuleOverlap } from '../availability/pricing.ts';
 import type { PriceRule, Schedule } from '../availability/schedule.ts';
 import { assertBelowLimit } from '../businesses/item-limit.ts';
 import {
@@ -79,7 +79,7 @@ function assertNoOverlap(
   rule: UpdatePriceRuleInput,
   otherRules: PriceRule[],
 ): void {
-  const overlap = otherRules.find((other) => priceRulesOverlap(rule, other));
+  const overlap = otherRules.find((other) => hasPriceRuleOverlap(rule, other));
   if (!overlap) return;
   throw new ApiError(
     'price_rule_overlap',
