@@ -6,6 +6,8 @@ const SOCKET_ERROR_CODES = new Set([
   'ECONNRESET',
   'EHOSTUNREACH',
   'ENETUNREACH',
+  // The Unix socket does not exist while PostgreSQL is down.
+  'ENOENT',
   'ENOTFOUND',
   'EPIPE',
   'ETIMEDOUT',

@@ -1,7 +1,6 @@
 import { execFile, execFileSync } from 'node:child_process';
-import { once } from 'node:events';
+import { randomBytes } from 'node:crypto';
 import { rmSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -11,19 +10,13 @@ function readCommandOutput(command, ...args) {
   return execFileSync(command, args, { encoding: 'utf8' }).trim();
 }
 
-async function findFreePort() {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address();
-  await once(listener.close(), 'close');
-  return port;
-}
-
 /** A throwaway cluster, so that a test can restart PostgreSQL without touching the one in DATABASE_URL. */
 export async function startPostgresCluster() {
   const binDirectory = readCommandOutput('pg_config', '--bindir');
-  const port = await findFreePort();
-  const dataDirectory = join(tmpdir(), `sirasende-cluster-${port}`);
+  const dataDirectory = join(
+    tmpdir(),
+    `sirasende-${randomBytes(4).toString('hex')}`,
+  );
   // PostgreSQL refuses to run as root.
   const uid =
     process.getuid() === 0
@@ -42,7 +35,8 @@ export async function startPostgresCluster() {
       '--log',
       join(dataDirectory, 'server.log'),
       '--options',
-      `-p ${port} -h 127.0.0.1 -k ''`,
+      // A Unix socket, because another process can take a TCP port during the restart.
+      `-h '' -k ${dataDirectory}`,
       ...args,
     );
 
@@ -60,7 +54,7 @@ export async function startPostgresCluster() {
     rmSync(dataDirectory, { recursive: true });
   });
   return {
-    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    url: `postgres://postgres@localhost/postgres?host=${dataDirectory}`,
     /** Stops without a checkpoint, as a crash does, and recovers from the WAL. */
     crashAndRestart: () => controlCluster('restart', '--mode=immediate'),
   };
