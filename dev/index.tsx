@@ -12,10 +12,10 @@ import { SmsCodeBanner } from './SmsCodeBanner';
 configureApiClient(getDevApiUrl());
 
 async function loadDeviceServices(): Promise<DeviceServices> {
-  if (Platform.OS === 'web') return browserDeviceServices;
-  // A static import would pull Mapbox into the browser bundle.
-  const { nativeDeviceServices } = await import('./native-device-services');
-  return nativeDeviceServices;
+  // A static import, or one outside this condition, would pull Mapbox into the browser bundle.
+  return Platform.OS === 'web'
+    ? browserDeviceServices
+    : (await import('./native-device-services')).nativeDeviceServices;
 }
 
 const deviceServicesPromise = loadDeviceServices();

@@ -36,10 +36,10 @@ export const baseConfig = {
   webServer: process.env.E2E_APP_URL
     ? undefined
     : {
-        command: `npx expo start dev --offline --no-dev --port ${APP_PORT}`,
-        cwd: resolveRootPath('.'),
+        command: `npx expo export --platform web && npx sirv dist --single --quiet --port ${APP_PORT}`,
+        cwd: resolveRootPath('dev'),
         url: appUrl,
-        env: { CI: '1' },
+        env: { EXPO_OFFLINE: '1' },
         timeout: 600_000,
       },
 };
