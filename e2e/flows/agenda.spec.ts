@@ -150,6 +150,30 @@ test('swipes change the day and the week, and an empty cell starts a booking', a
   await expect(getHeading(page, '18 Ocak Pazartesi')).toBeVisible();
 });
 
+test('a tap at the edge of a 15-minute block, or just outside it, opens that booking', async ({
+  server,
+  openApp,
+}) => {
+  const business = await createTestBusiness(server, {
+    slotStepMin: 15,
+    services: [{ name: 'Ense tıraşı', durationMin: 15, priceKurus: 10000 }],
+  });
+  await createTestBooking(server, business, toInstant(MONDAY, '10:00'));
+  await createTestManualBooking(business, toInstant(MONDAY, '10:15'));
+  const page = await openAgenda(openApp, business);
+  const block = getBlock(page, 'Ali Demir');
+  const customerLink = page.getByRole('link', { name: /^Ali Demir/ });
+
+  await block.click({ position: { x: 100, y: 30 } });
+  await expect(customerLink).toBeVisible();
+
+  await page.reload();
+  await block.hover();
+  const { x, y } = await block.boundingBox();
+  await page.mouse.click(x + 100, y - 4);
+  await expect(customerLink).toBeVisible();
+});
+
 test('at 01:00 a pitch is still on the day that it opened', async ({
   server,
   openApp,

@@ -7,9 +7,18 @@ export function getBlock(page, customerName) {
   return page.getByRole('button', { name: new RegExp(`^${customerName}, `) });
 }
 
+/**
+ * In a browser, Gesture Handler applies a new gesture's relations in the next
+ * animation frame. Before that, the grid's scroll gesture cancels a swipe.
+ */
+function waitForGestureSetup(page) {
+  return page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
 /** Lifts a block with a long press and moves it by `x` and `y` points, without releasing it. */
 export async function dragBlock(page, block, { x, y }) {
   const box = await block.boundingBox();
+  await waitForGestureSetup(page);
   const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   await page.mouse.move(start.x, start.y);
   await page.mouse.down();
@@ -20,6 +29,7 @@ export async function dragBlock(page, block, { x, y }) {
 /** Swipes across the screen at height `y`; `left` leads to the next period. */
 export async function swipe(page, direction, y = 560) {
   const [startX, endX] = direction === 'left' ? [300, 100] : [100, 300];
+  await waitForGestureSetup(page);
   await page.mouse.move(startX, y);
   await page.mouse.down();
   await page.mouse.move(endX, y, { steps: 8 });
