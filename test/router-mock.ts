@@ -8,7 +8,6 @@ export const router = {
   back: jest.fn(),
   setParams: jest.fn(),
   canGoBack: () => true,
-  canDismiss: jest.fn(() => false),
 };
 
 export const useLocalSearchParams = jest.fn(() => ({}));

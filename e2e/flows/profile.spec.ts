@@ -37,7 +37,7 @@ test('acceptance check 12: English changes the labels and the date format', asyn
   await page.getByRole('tab', { name: 'My bookings' }).click();
   await page.getByRole('button', { name: '15:00 – 15:30' }).click();
   await expect(
-    page.getByRole('dialog').getByText('Thursday, January 14'),
+    page.getByRole('dialog').getByText('Thursday, January 14', { exact: true }),
   ).toBeVisible();
 });
 

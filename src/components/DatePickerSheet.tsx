@@ -16,9 +16,12 @@ import { Sheet } from './Sheet';
 registerTranslation('tr', tr);
 registerTranslation('en', en);
 
-const MAX_CALENDAR_HEIGHT = 400;
+/** Fits seven day circles. */
+const MIN_CALENDAR_WIDTH = 320;
+/** Fits a month of six weeks. */
+const MAX_CALENDAR_HEIGHT = 440;
 /** The height taken by the insets, the sheet's header and, in range mode, its footer. */
-const SHEET_FRAME_HEIGHT = { single: 160, range: 230 };
+const SHEET_FRAME_HEIGHT = { single: 140, range: 230 };
 
 /** Inclusive YYYY-MM-DD dates. In single mode they are equal. */
 export interface DateRange {
@@ -55,11 +58,11 @@ export function DatePickerSheet({
   onClose,
 }: DatePickerSheetProps): ReactNode {
   const { t, i18n } = useTranslation();
-  const windowHeight = useWindowDimensions().height;
-  const calendarHeight = Math.min(
-    MAX_CALENDAR_HEIGHT,
-    windowHeight - SHEET_FRAME_HEIGHT[mode],
-  );
+  const { width, height } = useWindowDimensions();
+  const calendarSize = {
+    width: Math.max(MIN_CALENDAR_WIDTH, width - 2 * spacing.sm),
+    height: Math.min(MAX_CALENDAR_HEIGHT, height - SHEET_FRAME_HEIGHT[mode]),
+  };
   const [selection, setSelection] = useState({
     startDate: toDeviceDate(initialRange.from),
     endDate: toDeviceDate(initialRange.to),
@@ -96,7 +99,7 @@ export function DatePickerSheet({
         )
       }
     >
-      <View style={[styles.calendar, { height: calendarHeight }]}>
+      <View style={[styles.calendar, calendarSize]}>
         {mode === 'range' ? (
           <Calendar
             {...calendarProps}
@@ -123,5 +126,5 @@ export function DatePickerSheet({
 }
 
 const styles = StyleSheet.create({
-  calendar: { marginHorizontal: spacing.sm - spacing.gutter },
+  calendar: { alignSelf: 'center' },
 });

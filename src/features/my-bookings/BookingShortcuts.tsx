@@ -84,14 +84,20 @@ const MIN_SHORTCUT_WIDTH = 64;
 function Shortcut({ icon: Icon, label, onPress }: ShortcutProps): ReactNode {
   const styles = useStyles();
   const { palette } = useAppTheme();
-  const { fontScale } = useWindowDimensions();
+  const minWidth = MIN_SHORTCUT_WIDTH * useWindowDimensions().fontScale;
   return (
     <Touchable
       onPress={onPress}
-      style={[styles.shortcut, { flexBasis: MIN_SHORTCUT_WIDTH * fontScale }]}
+      style={[styles.shortcut, { flexBasis: minWidth }]}
     >
       <Icon size={20} color={palette.accent} />
-      <AppText variant="caption" weight="semibold" color="accent" isCentered>
+      <AppText
+        variant="caption"
+        weight="semibold"
+        color="accent"
+        isCentered
+        style={{ maxWidth: minWidth }}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -104,7 +110,6 @@ const useStyles = createStyleHook(({ palette }) => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md,
     borderRadius: radius.control,
     backgroundColor: palette.tones.accent.tint,

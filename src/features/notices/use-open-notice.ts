@@ -1,5 +1,5 @@
 import { onlineManager, useMutation } from '@tanstack/react-query';
-import { router, type Href } from 'expo-router';
+import { router, useSegments, type Href } from 'expo-router';
 import { useCallback } from 'react';
 import { showToast } from '@/components/toast-store';
 import { openCustomerSide, openPanel } from '@/features/panel/panel-navigation';
@@ -24,15 +24,14 @@ function openAgenda({ businessId, date, bookingId }: AgendaTarget): void {
   );
 }
 
-function openCustomerScreen(href: Href, { isTab = false } = {}): void {
+function openCustomerScreen(href: Href, { dismisses = false } = {}): void {
   if (useSessionStore.getState().side === 'panel')
     void navigateAfterDiscard(() => openCustomerSide(href));
-  // From a screen above the tabs, `push` would add a second tab navigator.
-  else if (isTab && router.canDismiss()) router.dismissTo(href);
+  else if (dismisses) router.dismissTo(href);
   else router.push(href);
 }
 
-function openTarget(target: NoticeTarget): void {
+function openTarget(target: NoticeTarget, isAboveTabs: boolean): void {
   switch (target.type) {
     case 'agenda':
       return openAgenda(target);
@@ -42,7 +41,8 @@ function openTarget(target: NoticeTarget): void {
           pathname: '/bookings',
           params: { bookingId: target.bookingId },
         },
-        { isTab: true },
+        // From a screen above the tabs, `push` would add a second tab navigator.
+        { dismisses: isAboveTabs },
       );
     case 'business':
       return openCustomerScreen(`/business/${target.businessId}`);
@@ -62,6 +62,9 @@ function openTarget(target: NoticeTarget): void {
 export function useOpenNotice(): (
   notice: PushData & { read?: boolean },
 ) => void {
+  // `router.canDismiss()` is false on a screen that a link launched.
+  const [sideGroup, screenName]: string[] = useSegments();
+  const isAboveTabs = sideGroup === '(customer)' && screenName !== '(tabs)';
   const { mutate: markRead } = useMutation({
     ...markNoticeReadMutation(),
     // A push can outlive the session of the user who received it.
@@ -70,8 +73,8 @@ export function useOpenNotice(): (
   return useCallback(
     ({ noticeId, target, read }) => {
       if (!read && onlineManager.isOnline()) markRead({ path: { noticeId } });
-      openTarget(target);
+      openTarget(target, isAboveTabs);
     },
-    [markRead],
+    [markRead, isAboveTabs],
   );
 }
