@@ -35,12 +35,12 @@ const styles = StyleSheet.create({
   banner: {
     position: 'absolute',
     top: (initialWindowMetrics?.insets.top ?? 0) + 12,
-    right: 20,
-    paddingHorizontal: 16,
+    right: 12,
+    paddingHorizontal: 10,
     paddingVertical: 8,
     borderRadius: 12,
     backgroundColor: lightPalette.text,
     pointerEvents: 'none',
   },
-  text: { color: lightPalette.surface, fontSize: 16, fontWeight: 'bold' },
+  text: { color: lightPalette.surface, fontSize: 14, fontWeight: 'bold' },
 });

@@ -84,7 +84,7 @@ test('pitch', async ({ openApp, server, demo, capture, t }) => {
   await expect(page.getByRole('timer')).toBeVisible();
   await capture(page, 'agenda-pitch-past-midnight');
 
-  await openSheet(page, t, findBlockByText(page, t('agenda.source.series')));
+  await openSheet(page, t, findBlockByText(page, t('common.series')));
   await capture(page, 'agenda-sheet-series');
   await page.getByRole('button', { name: t('agenda.sheet.skipWeek') }).click();
   await capture(page, 'agenda-skip-dialog');
@@ -190,6 +190,8 @@ test('no staff', async ({ openApp, server, locale, capture, t }) => {
   const page = await openApp(
     await createOwnerBusiness(server, locale, { resourceNames: [] }),
   );
-  await expect(page.getByText(t('agenda.noResources.barber'))).toBeVisible();
+  await expect(
+    page.getByText(t('catalog.resources.barber.emptyTitle')),
+  ).toBeVisible();
   await capture(page, 'agenda-no-resources');
 });

@@ -59,6 +59,8 @@ export const test = flowTest.extend({
     await use(async (page, stateName) => {
       // A phone has no hover state.
       await page.mouse.move(0, 0);
+      // react-native-web can miss a change of color scheme during a render.
+      await waitForStableLayout(page);
       for (const colorScheme of ['dark', 'light']) {
         await page.emulateMedia({ colorScheme });
         await waitForStableLayout(page);

@@ -1,6 +1,6 @@
 import type { SmsGateway } from '../src/gateways/SmsGateway.ts';
 
-export interface SmsMessage {
+interface SmsMessage {
   phone: string;
   text: string;
 }

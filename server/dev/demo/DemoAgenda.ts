@@ -35,7 +35,7 @@ export interface DemoCustomer {
 
 export type DemoBooking = Insertable<Tables['bookings']> & { id: string };
 
-export interface BookingPlan {
+interface BookingPlan {
   date: string;
   selection: Selection;
   customer: DemoCustomer;

@@ -23,7 +23,7 @@ const RANDOM_SEED = 1453;
 const HISTORY_DAY_COUNT = 90;
 const INSERT_BATCH_SIZE = 1000;
 
-export type DemoRole = keyof typeof PERSON_BY_ROLE;
+type DemoRole = keyof typeof PERSON_BY_ROLE;
 
 export const DEMO_LOGINS = Object.entries(PERSON_BY_ROLE).map(
   ([role, { phone }]) => ({ role: role as DemoRole, phone }),

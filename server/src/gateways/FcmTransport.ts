@@ -21,7 +21,7 @@ const errorReplySchema = z.object({
   }),
 });
 
-export interface FcmOptions {
+interface FcmOptions {
   baseUrl: string;
   projectId: string;
   authClient: Pick<AuthClient, 'getAccessToken'>;

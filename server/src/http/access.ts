@@ -31,7 +31,7 @@ export interface Membership {
   permissions: Permission[];
 }
 
-export interface Caller {
+interface Caller {
   user?: SessionUser;
   member?: Membership;
 }

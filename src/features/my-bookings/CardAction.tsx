@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { AppText, getTextColor, type TextColor } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
@@ -17,6 +17,9 @@ interface CardActionProps {
   requiresConnection?: boolean;
 }
 
+/** Below this width, three actions fit only with smaller text. */
+const NARROW_WIDTH = 360;
+
 /** One of the buttons along the bottom of a booking's card. */
 export function CardAction({
   icon: Icon,
@@ -27,6 +30,7 @@ export function CardAction({
   requiresConnection,
 }: CardActionProps): ReactNode {
   const iconColor = getTextColor(useAppTheme(), color);
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const isUnavailable = !useIsOnline() && requiresConnection;
   return (
     <Touchable
@@ -41,7 +45,11 @@ export function CardAction({
       ) : (
         <Icon size={16} color={iconColor} />
       )}
-      <AppText variant="label" color={color}>
+      <AppText
+        variant={isNarrow ? 'caption' : 'label'}
+        weight="semibold"
+        color={color}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -18,7 +18,7 @@ import type {
 } from '../availability/schedule.ts';
 import type { ClosedRangeKind } from './schemas.ts';
 
-export interface ClosedRange extends TimeRange {
+interface ClosedRange extends TimeRange {
   kind: ClosedRangeKind;
   label: string;
 }

@@ -26,7 +26,7 @@ export interface Slot extends TimeRange, SelectionPrice {
   freeResourceId: string | null;
 }
 
-export interface DaySlots {
+interface DaySlots {
   /** True when hours and closures leave no open minute. */
   isClosed: boolean;
   slots: Slot[];

@@ -12,7 +12,7 @@ import {
 const KEEP_ALIVE_DELAY_MS = 15_000;
 const DISCONNECT_EVENT = Symbol('disconnect');
 
-export interface Subscriber {
+interface Subscriber {
   onEvent(payload: string): void;
   /** Events may be lost from here on, so the client must reconnect and refetch. */
   onDisconnect(): void;

@@ -5,7 +5,7 @@ import { toTimeRange } from '../../utils/time-range.ts';
 import type { ClosureRange } from '../availability/schedule.ts';
 
 export type ClosureRow = Selectable<Tables['closures']>;
-export type NewClosureRow = Omit<ClosureRow, 'id'>;
+type NewClosureRow = Omit<ClosureRow, 'id'>;
 
 /** The closures that end after `endsAfter`, soonest first. */
 export function listClosureRows(
@@ -61,7 +61,7 @@ export function deleteClosureRow(
     .executeTakeFirstOrThrow(() => createNotFoundError('closureId', closureId));
 }
 
-export interface BookingDate {
+interface BookingDate {
   id: string;
   businessDate: string;
 }

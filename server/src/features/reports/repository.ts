@@ -8,7 +8,7 @@ import type { TopService } from './schemas.ts';
 
 const TOP_SERVICE_COUNT = 5;
 
-export interface DayTotals {
+interface DayTotals {
   date: string;
   revenueKurus: number;
   bookingCount: number;
