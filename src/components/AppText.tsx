@@ -43,7 +43,7 @@ export function AppText({
       {...props}
       style={[
         typography[variant],
-        { color: getTextColor(theme, color) },
+        { minWidth: 0, color: getTextColor(theme, color) },
         weight && { fontFamily: fontFamily[weight] },
         isNumeric && { fontVariant: ['tabular-nums'] },
         isCentered && { textAlign: 'center' },

@@ -37,6 +37,7 @@ export function SegmentedControl<Value extends string | number>({
               variant="label"
               color={isSelected ? 'default' : 'muted'}
               isCentered
+              maxFontSizeMultiplier={1.4}
             >
               {option.label}
             </AppText>
