@@ -73,7 +73,7 @@ export const test = baseTest.extend({
       },
     );
     for (const page of pages) {
-      await expectNoSeriousViolations(page, page.url());
+      if (!page.isClosed()) await expectNoSeriousViolations(page, page.url());
       await page.context().close();
     }
     expect(pageErrors).toEqual([]);
