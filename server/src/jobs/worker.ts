@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import {
   Logger as WorkerLogger,
   run,
+  type Runner,
   type RunnerOptions,
   type Task,
 } from 'graphile-worker';
@@ -38,7 +39,7 @@ export function startWorker(context: AppContext): Worker {
   };
 }
 
-/** graphile-worker stops when it cannot record a job's result, as in a database outage. */
+/** Replaces the runner after each failure, as in a database outage. */
 async function runUntilAborted(
   context: AppContext,
   signal: AbortSignal,
@@ -53,13 +54,28 @@ async function runUntilAborted(
       runner
         .addJob(SWEEP_TASK, {}, { jobKey: SWEEP_TASK })
         .catch((err) => logger.warn({ err }, 'First sweep was not enqueued'));
-      await Promise.race([runner.promise, aborted.then(() => runner.stop())]);
+      await Promise.race([aborted, waitForFailure(runner)]);
+      // A runner that failed may never finish stopping, so only a shutdown waits for it.
+      const stopped = Promise.allSettled([runner.stop()]);
+      if (signal.aborted) await stopped;
     } catch (err) {
       logger.error({ err }, 'Job runner failed');
     }
     await Promise.race([sleep(RESTART_DELAY_MS), aborted]);
   }
   await pool.end();
+}
+
+/**
+ * `runner.promise` alone is not enough: graphile-worker hangs while stopping
+ * after two unrecorded results, and caches a failure of its first query.
+ */
+function waitForFailure({ promise, events }: Runner): Promise<unknown> {
+  return Promise.race([
+    promise,
+    once(events, 'pool:fatalError'),
+    once(events, 'worker:getJob:error'),
+  ]);
 }
 
 /** The pause lets jobs accumulate under load, so that one run delivers the notices of many requests. */
