@@ -2,7 +2,7 @@ import { defineConfig } from '@hey-api/openapi-ts';
 
 export default defineConfig({
   input: './server/openapi.json',
-  output: { path: 'src/services/api/generated', clean: false },
+  output: 'src/services/api/generated',
   plugins: [
     { name: '@hey-api/client-axios', throwOnError: true },
     '@tanstack/react-query',
