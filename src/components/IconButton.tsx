@@ -29,7 +29,7 @@ export function IconButton({
   requiresConnection,
   style,
 }: IconButtonProps): ReactNode {
-  const styles = useStyles();
+  const styles = useIconButtonStyles();
   const theme = useAppTheme();
   const isOnline = useIsOnline();
   const isUnavailable = isDisabled || (requiresConnection && !isOnline);
@@ -50,7 +50,7 @@ export function IconButton({
   );
 }
 
-const useStyles = createStyleHook(({ palette }) => ({
+export const useIconButtonStyles = createStyleHook(({ palette }) => ({
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

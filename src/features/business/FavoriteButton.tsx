@@ -3,6 +3,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { useIconButtonStyles } from '@/components/IconButton';
 import { showToast } from '@/components/toast-store';
 import { Touchable } from '@/components/Touchable';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -11,9 +12,7 @@ import {
   removeFavorite,
   type Business,
 } from '@/services/api/generated';
-import { createStyleHook } from '@/theme/create-style-hook';
 import { useAppTheme } from '@/theme/theme';
-import { MIN_TOUCH_SIZE, radius } from '@/theme/tokens';
 
 interface FavoriteButtonProps {
   business: Pick<Business, 'id' | 'name' | 'isFavorite'>;
@@ -24,7 +23,7 @@ export function FavoriteButton({
   business,
   style,
 }: FavoriteButtonProps): ReactNode {
-  const styles = useStyles();
+  const styles = useIconButtonStyles();
   const { palette } = useAppTheme();
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -53,7 +52,7 @@ export function FavoriteButton({
       aria-checked={isFavorite}
       disabled={!isOnline || isPending}
       onPress={() => mutate(!isFavorite)}
-      style={[styles.button, style]}
+      style={[styles.button, styles.surface, style]}
     >
       <Heart
         size={22}
@@ -63,14 +62,3 @@ export function FavoriteButton({
     </Touchable>
   );
 }
-
-const useStyles = createStyleHook(({ palette }) => ({
-  button: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.full,
-    backgroundColor: palette.surface,
-  },
-}));
