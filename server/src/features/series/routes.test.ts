@@ -1,21 +1,27 @@
 import { describe, expect } from 'vitest';
 import {
+  FIRST_START,
+  THIRD_TUESDAY,
+  EIGHTH_TUESDAY,
+  createSeriesBody,
+  postSeries,
+  createTestSeries,
+  listSeries,
+} from '../../../test/series-factories.ts';
+import {
   countOutcomes,
   createAlertUser,
   createTestManualBooking,
-  insertHoliday,
   listNoticeEvents,
   listNoticeParams,
   listRows,
   patchPanelBooking,
-  updateRow,
 } from '../../../test/booking-factories.ts';
 import {
   createTestPhone,
   createTestPitch,
   createTestUser,
   postBooking,
-  postManualBooking,
 } from '../../../test/factories.ts';
 import { test } from '../../../test/fixtures.ts';
 import {
@@ -26,38 +32,6 @@ import {
   WEDNESDAY,
 } from '../../../test/time.ts';
 import { extendSeries } from './extension.ts';
-
-const FIRST_START = toInstant(TUESDAY, '21:00');
-const THIRD_TUESDAY = '2027-01-26';
-const EIGHTH_TUESDAY = '2027-03-02';
-const TWENTY_SEVENTH_TUESDAY = '2027-07-13';
-
-/** By default an open-ended series on Tuesdays at 21:00. */
-function createSeriesBody(pitch, overrides) {
-  return {
-    customerName: 'Moda Gençlik',
-    resourceId: pitch.resources[0].id,
-    serviceIds: [pitch.services[0].id],
-    weekday: 2,
-    startTime: '21:00',
-    ...overrides,
-  };
-}
-
-function postSeries(pitch, overrides) {
-  return pitch.owner.api
-    .post(`${pitch.panelPath}/series`)
-    .send(createSeriesBody(pitch, overrides));
-}
-
-async function createTestSeries(pitch, overrides) {
-  const { body } = await postSeries(pitch, overrides).expect(201);
-  return { ...body, path: `${pitch.panelPath}/series/${body.id}` };
-}
-
-async function listSeries(pitch) {
-  return (await pitch.owner.api.get(`${pitch.panelPath}/series`)).body.items;
-}
 
 describe('creating a series', () => {
   test('an open-ended series books 26 weeks', async ({ server }) => {
@@ -278,94 +252,6 @@ describe('ending a series', () => {
     await extendSeries(server.context);
 
     expect(await listRows(server, 'bookings')).toHaveLength(26);
-  });
-});
-
-describe('extension, two days after creation', () => {
-  async function createDueSeries(server, overrides) {
-    const pitch = await createTestPitch(server);
-    const series = await createTestSeries(pitch, overrides);
-    server.clock.setTime(WEDNESDAY, '00:00');
-    return { pitch, series };
-  }
-
-  test('two simultaneous sweeps add the next week once', async ({ server }) => {
-    const { pitch, series } = await createDueSeries(server);
-
-    await Promise.all([
-      extendSeries(server.context),
-      extendSeries(server.context),
-    ]);
-
-    const { body } = await pitch.owner.api.get(series.path);
-    expect(
-      body.bookings.slice(-2).map(({ businessDate }) => businessDate),
-    ).toEqual(['2027-07-06', TWENTY_SEVENTH_TUESDAY]);
-  });
-
-  test('staff cannot book the new week before the sweep', async ({
-    server,
-  }) => {
-    const { pitch } = await createDueSeries(server);
-
-    const { body } = await postManualBooking(
-      pitch,
-      toInstant(TWENTY_SEVENTH_TUESDAY, '21:00'),
-    );
-
-    expect(body.code).toBe('booking_too_far_ahead');
-  });
-
-  test('staff can book the new date after the sweep', async ({ server }) => {
-    const { pitch } = await createDueSeries(server);
-    await extendSeries(server.context);
-
-    const response = await postManualBooking(
-      pitch,
-      toInstant(TWENTY_SEVENTH_TUESDAY, '22:00'),
-    );
-
-    expect(response.status).toBe(201);
-  });
-
-  test('no week is added after the end date', async ({ server }) => {
-    await createDueSeries(server, { endDate: '2027-07-12' });
-
-    await extendSeries(server.context);
-
-    expect(await listRows(server, 'bookings')).toHaveLength(26);
-  });
-
-  test('a week in a closure is skipped', async ({ server }) => {
-    const { pitch } = await createDueSeries(server);
-    await insertHoliday(
-      server,
-      pitch,
-      TWENTY_SEVENTH_TUESDAY,
-      TWENTY_SEVENTH_TUESDAY,
-    );
-
-    await extendSeries(server.context);
-
-    expect(await listRows(server, 'bookings')).toHaveLength(26);
-  });
-
-  test('an archived service does not hold back the horizon', async ({
-    server,
-  }) => {
-    const { pitch } = await createDueSeries(server);
-    await updateRow(server, 'services', pitch.services[0].id, {
-      archivedAt: server.clock.now(),
-    });
-    await extendSeries(server.context);
-
-    const response = await postManualBooking(
-      pitch,
-      toInstant(TWENTY_SEVENTH_TUESDAY, '21:00'),
-      { serviceIds: [pitch.services[1].id] },
-    );
-
-    expect(response.status).toBe(201);
   });
 });
 
